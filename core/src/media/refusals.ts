@@ -1,0 +1,3 @@
+export const MEDIA_REFUSALS = {
+  video_processing: 409,
+} as const;
