@@ -1,5 +1,5 @@
 import type { Locale } from '@gym/core/api/fields';
-import { pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 
 import { instant } from '../db/columns';
 
@@ -12,3 +12,37 @@ export const users = pgTable('users', {
   createdAt: instant().notNull(),
   deletionRequestedAt: instant(),
 });
+
+export const tokens = pgTable(
+  'tokens',
+  {
+    hash: text().primaryKey(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    lastUsedAt: instant().notNull(),
+  },
+  (table) => [index().on(table.userId), index().on(table.lastUsedAt)]
+);
+
+/** An address's latest code. It holds only hashes, and goes when it expires. */
+export const signInCodes = pgTable('sign_in_codes', {
+  emailHash: text().primaryKey(),
+  codeHash: text().notNull(),
+  tries: integer().notNull(),
+  expiresAt: instant().notNull(),
+});
+
+/** What counts against a limit, here so that all processes share it. */
+export const attempts = pgTable(
+  'attempts',
+  {
+    id: uuid().primaryKey(),
+    keyHash: text().notNull(),
+    expiresAt: instant().notNull(),
+  },
+  (table) => [
+    index().on(table.keyHash, table.expiresAt),
+    index().on(table.expiresAt),
+  ]
+);

@@ -1,0 +1,3 @@
+import type { Context } from '../context';
+
+export async function runPeopleDue(_ctx: Context): Promise<void> {}

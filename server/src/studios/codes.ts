@@ -1,0 +1,20 @@
+import { randomInt } from 'node:crypto';
+
+import { eq } from 'drizzle-orm';
+
+import { type Db, takeTurn } from '../db/database';
+import { studios } from './tables';
+
+// Without 0/O/Q, 1/I/L, 2/Z, 5/S, 8/B and U/V, which are misread on a poster.
+const ALPHABET = '34679ACDEFGHJKMNPRTWXY';
+
+/** A code that no studio has, reserved until the transaction ends. */
+export async function freeStudioCode(tx: Db): Promise<string> {
+  for (;;) {
+    const code = Array.from({ length: 6 }, () =>
+      ALPHABET.charAt(randomInt(ALPHABET.length))
+    ).join('');
+    await takeTurn(tx, `studio code ${code}`);
+    if ((await tx.$count(studios, eq(studios.code, code))) === 0) return code;
+  }
+}
