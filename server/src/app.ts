@@ -9,6 +9,7 @@ import type { Context } from './context';
 import { guardRoutes } from './http/access';
 import { speakJson } from './http/json';
 import { refuse } from './http/refusals';
+import { addSecurityHeaders } from './http/securityHeaders';
 import { registerService } from './http/service';
 import { registerWebApp } from './http/webApp';
 import { registerLibrary } from './library/routes';
@@ -70,6 +71,7 @@ export async function buildApp(
       handleProtocols: (offered) => offered.has('bearer') && 'bearer',
     },
   });
+  addSecurityHeaders(app, ctx.settings);
   guardRoutes(app, ctx);
 
   await registerService(app, ctx);

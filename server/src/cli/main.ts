@@ -1,3 +1,4 @@
+#!/usr/bin/env node
 import { OperatorError } from '../operatorError';
 import { demo } from './demo';
 import { serve } from './serve';
