@@ -27,6 +27,126 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
+CREATE TABLE "badges" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"studio_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"icon" text NOT NULL,
+	"rule_type" text NOT NULL,
+	"threshold" integer NOT NULL,
+	"retired" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "earned_badges" (
+	"membership_id" uuid NOT NULL,
+	"badge_id" uuid NOT NULL,
+	"earned_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "earned_badges_membership_id_badge_id_pk" PRIMARY KEY("membership_id","badge_id")
+);
+--> statement-breakpoint
+CREATE TABLE "movements" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"studio_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"name_key" text NOT NULL,
+	"instructions" text,
+	"video_key" uuid,
+	"unit" text,
+	"lower_is_better" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "movements_studioId_nameKey_unique" UNIQUE("studio_id","name_key")
+);
+--> statement-breakpoint
+CREATE TABLE "videos" (
+	"key" uuid PRIMARY KEY NOT NULL,
+	"studio_id" uuid NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "path_parts" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"path_id" uuid NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "path_revisions" (
+	"path_id" uuid NOT NULL,
+	"revision" integer NOT NULL,
+	"studio_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"published" boolean NOT NULL,
+	"stages" jsonb NOT NULL,
+	"replaced_in" integer,
+	CONSTRAINT "path_revisions_path_id_revision_pk" PRIMARY KEY("path_id","revision")
+);
+--> statement-breakpoint
+CREATE TABLE "paths" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"studio_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"revision" integer NOT NULL,
+	"deleted" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "completion_ids" (
+	"membership_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	CONSTRAINT "completion_ids_membership_id_id_pk" PRIMARY KEY("membership_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "exercise_logs" (
+	"membership_id" uuid NOT NULL,
+	"run_id" uuid NOT NULL,
+	"exercise_id" uuid NOT NULL,
+	"movement_id" uuid NOT NULL,
+	"value" double precision,
+	"unit" text,
+	"logged_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "exercise_logs_membership_id_run_id_exercise_id_pk" PRIMARY KEY("membership_id","run_id","exercise_id")
+);
+--> statement-breakpoint
+CREATE TABLE "ledger_entries" (
+	"membership_id" uuid NOT NULL,
+	"id" integer NOT NULL,
+	"studio_id" uuid NOT NULL,
+	"reason" text NOT NULL,
+	"xp" integer NOT NULL,
+	"stars" integer NOT NULL,
+	"hearts" integer NOT NULL,
+	"at" timestamp with time zone NOT NULL,
+	"label" text,
+	CONSTRAINT "ledger_entries_membership_id_id_pk" PRIMARY KEY("membership_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "path_progress" (
+	"membership_id" uuid NOT NULL,
+	"path_id" uuid NOT NULL,
+	"stages" jsonb NOT NULL,
+	CONSTRAINT "path_progress_membership_id_path_id_pk" PRIMARY KEY("membership_id","path_id")
+);
+--> statement-breakpoint
+CREATE TABLE "repeat_days" (
+	"membership_id" uuid NOT NULL,
+	"day" date NOT NULL,
+	"xp" integer NOT NULL,
+	CONSTRAINT "repeat_days_membership_id_day_pk" PRIMARY KEY("membership_id","day")
+);
+--> statement-breakpoint
+CREATE TABLE "runs" (
+	"membership_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"path_id" uuid NOT NULL,
+	"revision" integer NOT NULL,
+	"stage_id" uuid NOT NULL,
+	"exercise_ids" jsonb NOT NULL,
+	"completed_exercise_ids" jsonb NOT NULL,
+	"last_at" timestamp with time zone NOT NULL,
+	"completed_at" timestamp with time zone,
+	CONSTRAINT "runs_membership_id_id_pk" PRIMARY KEY("membership_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "streaks" (
+	"membership_id" uuid PRIMARY KEY NOT NULL,
+	"streak" jsonb NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "memberships" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -67,6 +187,22 @@ CREATE TABLE "studios" (
 );
 --> statement-breakpoint
 ALTER TABLE "tokens" ADD CONSTRAINT "tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "badges" ADD CONSTRAINT "badges_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "earned_badges" ADD CONSTRAINT "earned_badges_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "earned_badges" ADD CONSTRAINT "earned_badges_badge_id_badges_id_fk" FOREIGN KEY ("badge_id") REFERENCES "public"."badges"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "movements" ADD CONSTRAINT "movements_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "movements" ADD CONSTRAINT "movements_video_key_videos_key_fk" FOREIGN KEY ("video_key") REFERENCES "public"."videos"("key") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "videos" ADD CONSTRAINT "videos_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "path_parts" ADD CONSTRAINT "path_parts_path_id_paths_id_fk" FOREIGN KEY ("path_id") REFERENCES "public"."paths"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "path_revisions" ADD CONSTRAINT "path_revisions_path_id_paths_id_fk" FOREIGN KEY ("path_id") REFERENCES "public"."paths"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "paths" ADD CONSTRAINT "paths_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "completion_ids" ADD CONSTRAINT "completion_ids_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "exercise_logs" ADD CONSTRAINT "exercise_logs_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "path_progress" ADD CONSTRAINT "path_progress_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "repeat_days" ADD CONSTRAINT "repeat_days_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "runs" ADD CONSTRAINT "runs_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "streaks" ADD CONSTRAINT "streaks_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "studios" ADD CONSTRAINT "studios_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -74,4 +210,12 @@ CREATE INDEX "attempts_key_hash_expires_at_index" ON "attempts" USING btree ("ke
 CREATE INDEX "attempts_expires_at_index" ON "attempts" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "tokens_user_id_index" ON "tokens" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "tokens_last_used_at_index" ON "tokens" USING btree ("last_used_at");--> statement-breakpoint
+CREATE INDEX "badges_studio_id_index" ON "badges" USING btree ("studio_id");--> statement-breakpoint
+CREATE INDEX "path_revisions_studio_id_replaced_in_index" ON "path_revisions" USING btree ("studio_id","replaced_in");--> statement-breakpoint
+CREATE INDEX "paths_studio_id_index" ON "paths" USING btree ("studio_id");--> statement-breakpoint
+CREATE INDEX "exercise_logs_value_index" ON "exercise_logs" USING btree ("membership_id","movement_id","unit","value","logged_at") WHERE value is not null;--> statement-breakpoint
+CREATE INDEX "exercise_logs_latest_index" ON "exercise_logs" USING btree ("membership_id","movement_id","unit","logged_at") WHERE value is not null;--> statement-breakpoint
+CREATE INDEX "ledger_entries_currency_index" ON "ledger_entries" USING btree ("studio_id","at") WHERE stars <> 0 or hearts <> 0;--> statement-breakpoint
+CREATE INDEX "path_progress_path_id_index" ON "path_progress" USING btree ("path_id");--> statement-breakpoint
+CREATE INDEX "runs_membership_id_completed_at_index" ON "runs" USING btree ("membership_id","completed_at");--> statement-breakpoint
 CREATE INDEX "memberships_studio_id_index" ON "memberships" USING btree ("studio_id");
