@@ -11,6 +11,11 @@ export function databaseFolder({ dataDir }: Settings): string {
   return join(dataDir, 'database');
 }
 
+/** Present once the demo's sample studio is whole. */
+export function seededMarker({ dataDir }: Settings): string {
+  return join(dataDir, 'seeded');
+}
+
 export async function folderMaker(dataDir: string): Promise<string | null> {
   const marker = join(dataDir, MARKER);
   if (!existsSync(marker)) return null;

@@ -4,6 +4,7 @@ import { buildApp } from '../app';
 import type { Context } from '../context';
 import { scheduleDueWork } from '../dueWork';
 import { OperatorError } from '../operatorError';
+import { takeJob } from './jobs';
 import type { Storage } from './storage';
 
 const DRAIN_MS = 10_000;
@@ -35,6 +36,7 @@ export async function runServer(
     );
   }
 
+  storage.lock?.onConnection((socket) => takeJob(ctx, socket));
   let stopping: Promise<never> | undefined;
   for (const signal of ['SIGINT', 'SIGTERM']) {
     // Not `once`: npm passes on a Ctrl-C that the terminal has sent already.

@@ -13,7 +13,8 @@ import type { FastifyBaseLogger } from 'fastify';
 import { MIGRATIONS_DIR } from '../packageFiles';
 import { repeat } from '../repeat';
 import { type Database, type Db, DRIZZLE_OPTIONS } from './database';
-import { SyncingFs, syncPath } from './syncingFs';
+import { SyncingFs } from './syncingFs';
+import { syncPath } from './syncPath';
 
 export const UPKEEP_INTERVAL_MS = 5 * 60_000;
 

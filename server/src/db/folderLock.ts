@@ -15,6 +15,8 @@ import { join } from 'node:path';
 
 import { OperatorError } from '../operatorError';
 
+const HOLDER_GONE = ['ECONNREFUSED', 'ECONNRESET', 'ENOENT'];
+
 export interface FolderLock {
   /** The lock's socket also carries the operator's commands to its holder. */
   onConnection: (handle: (socket: Socket) => void) => void;
@@ -47,8 +49,8 @@ async function findHolder(
       await once(socket, 'connect');
       return socket;
     } catch (error) {
-      const { code } = error as NodeJS.ErrnoException;
-      if (code !== 'ECONNREFUSED' && code !== 'ENOENT') throw error;
+      const { code = '' } = error as NodeJS.ErrnoException;
+      if (!HOLDER_GONE.includes(code)) throw error;
       if (ownName) await rm(join(folder, name), { force: true });
     }
   }

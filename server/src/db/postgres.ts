@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { sql } from 'drizzle-orm';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
@@ -9,8 +11,9 @@ import { type Database, type Db, DRIZZLE_OPTIONS } from './database';
 import { DatabaseDown } from './errors';
 import { PostgresListener } from './postgresListener';
 
-export const APPLICATION_NAME = 'gym-gamification';
-
+const APPLICATION_NAME = 'gym-gamification';
+// Not the pid, which is the same in every container.
+const PROCESS_ID = randomUUID();
 const POOL_SIZE = 10;
 const CONNECT_TIMEOUT_MS = 10_000;
 
@@ -58,7 +61,7 @@ export async function openPostgres(
 ): Promise<Database> {
   const config = {
     connectionString: url,
-    application_name: APPLICATION_NAME,
+    application_name: `${APPLICATION_NAME} ${PROCESS_ID}`,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     keepAlive: true,
     options: '-c TimeZone=UTC -c DateStyle=ISO',
@@ -82,4 +85,14 @@ export async function openPostgres(
       await pool.end();
     },
   };
+}
+
+/** Whether another of our processes is connected. Each one always listens. */
+export async function isServed(db: Db): Promise<boolean> {
+  const { rows } = await db.execute(sql`
+    select 1 from pg_stat_activity
+    where datname = current_database()
+      and starts_with(application_name, ${APPLICATION_NAME})
+      and application_name <> current_setting('application_name')`);
+  return rows.length > 0;
 }

@@ -31,6 +31,7 @@ export function refuse(
   if (status >= 500) request.log.error({ err: error, req: request }, message);
   return reply
     .code(status)
+    .header('cache-control', 'no-store')
     .type('application/json; charset=utf-8')
     .send({ code, message });
 }

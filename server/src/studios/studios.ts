@@ -100,7 +100,7 @@ export function createStudio(
 }
 
 export function joinStudio(
-  ctx: Context,
+  ctx: Pick<Context, 'db' | 'now'>,
   userId: string,
   code: string
 ): Promise<Entry> {
