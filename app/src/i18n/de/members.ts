@@ -1,0 +1,5 @@
+import type { members as english } from '../en/members';
+
+export const members: typeof english = {
+  refusals: {},
+};

@@ -1,0 +1,5 @@
+import type { shop as english } from '../en/shop';
+
+export const shop: typeof english = {
+  refusals: {},
+};

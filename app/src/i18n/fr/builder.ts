@@ -1,0 +1,5 @@
+import type { builder as english } from '../en/builder';
+
+export const builder: typeof english = {
+  refusals: {},
+};

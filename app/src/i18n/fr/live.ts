@@ -1,0 +1,5 @@
+import type { live as english } from '../en/live';
+
+export const live: typeof english = {
+  refusals: {},
+};

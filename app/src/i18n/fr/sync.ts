@@ -1,0 +1,5 @@
+import type { sync as english } from '../en/sync';
+
+export const sync: typeof english = {
+  refusals: {},
+};

@@ -1,0 +1,5 @@
+import type { attendance as english } from '../en/attendance';
+
+export const attendance: typeof english = {
+  refusals: {},
+};

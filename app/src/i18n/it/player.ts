@@ -1,0 +1,5 @@
+import type { player as english } from '../en/player';
+
+export const player: typeof english = {
+  refusals: {},
+};

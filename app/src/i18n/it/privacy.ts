@@ -1,0 +1,5 @@
+import type { privacy as english } from '../en/privacy';
+
+export const privacy: typeof english = {
+  refusals: {},
+};

@@ -1,0 +1,5 @@
+import type { signIn as english } from '../en/signIn';
+
+export const signIn: typeof english = {
+  refusals: {},
+};

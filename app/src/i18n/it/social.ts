@@ -1,0 +1,5 @@
+import type { social as english } from '../en/social';
+
+export const social: typeof english = {
+  refusals: {},
+};

@@ -1,0 +1,5 @@
+import type { tuning as english } from '../en/tuning';
+
+export const tuning: typeof english = {
+  refusals: {},
+};

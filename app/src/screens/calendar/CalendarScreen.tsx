@@ -1,0 +1,9 @@
+import type { ReactElement } from 'react';
+
+import { Screen } from '../../components/layout/Screen';
+import { useT } from '../../i18n/useT';
+
+export function CalendarScreen(): ReactElement {
+  const t = useT();
+  return <Screen title={t('common.tabs.Calendar')} />;
+}

@@ -1,0 +1,3 @@
+export function SocialButtons(): null {
+  return null;
+}

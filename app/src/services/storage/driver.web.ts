@@ -1,0 +1,1 @@
+export { del, get, keys, set, update } from 'idb-keyval';

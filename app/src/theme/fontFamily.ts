@@ -1,0 +1,3 @@
+export function fontFamily(name: string): string {
+  return name;
+}

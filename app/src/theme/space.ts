@@ -1,0 +1,11 @@
+export const space = {
+  xs: 4,
+  sm: 8,
+  ms: 12,
+  md: 16,
+  lg: 24,
+  xl: 32,
+  xxl: 48,
+} as const;
+
+export type SpaceName = keyof typeof space;
