@@ -56,9 +56,21 @@ CREATE TABLE "movements" (
 	CONSTRAINT "movements_studioId_nameKey_unique" UNIQUE("studio_id","name_key")
 );
 --> statement-breakpoint
+CREATE TABLE "signing_keys" (
+	"purpose" text PRIMARY KEY NOT NULL,
+	"secret" text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "videos" (
 	"key" uuid PRIMARY KEY NOT NULL,
-	"studio_id" uuid NOT NULL
+	"studio_id" uuid NOT NULL,
+	"status" text DEFAULT 'ready' NOT NULL,
+	"bytes" bigint DEFAULT 0 NOT NULL,
+	"unused_since" timestamp with time zone,
+	"queued_at" timestamp with time zone,
+	"attempts" integer DEFAULT 0 NOT NULL,
+	"lease_id" uuid,
+	"lease_ends_at" timestamp with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "path_parts" (
@@ -211,6 +223,8 @@ CREATE INDEX "attempts_expires_at_index" ON "attempts" USING btree ("expires_at"
 CREATE INDEX "tokens_user_id_index" ON "tokens" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "tokens_last_used_at_index" ON "tokens" USING btree ("last_used_at");--> statement-breakpoint
 CREATE INDEX "badges_studio_id_index" ON "badges" USING btree ("studio_id");--> statement-breakpoint
+CREATE INDEX "videos_studio_id_index" ON "videos" USING btree ("studio_id");--> statement-breakpoint
+CREATE INDEX "videos_status_index" ON "videos" USING btree ("status");--> statement-breakpoint
 CREATE INDEX "path_revisions_studio_id_replaced_in_index" ON "path_revisions" USING btree ("studio_id","replaced_in");--> statement-breakpoint
 CREATE INDEX "paths_studio_id_index" ON "paths" USING btree ("studio_id");--> statement-breakpoint
 CREATE INDEX "exercise_logs_value_index" ON "exercise_logs" USING btree ("membership_id","movement_id","unit","value","logged_at") WHERE value is not null;--> statement-breakpoint
