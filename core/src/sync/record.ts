@@ -158,6 +158,7 @@ export function withWorkRecorded(
   const unit = measure?.unit ?? exercise.unit;
   const log = {
     runId: run.id,
+    pathId: run.pathId,
     exerciseId: exercise.id,
     name: exercise.name,
     completedAt: work.completedAt,

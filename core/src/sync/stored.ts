@@ -38,6 +38,7 @@ export type QueueItem = z.output<typeof queueItem>;
 /** An exercise recorded on this phone. It outlives its queue item. */
 const log = z.object({
   runId: z.string(),
+  pathId: z.string(),
   exerciseId: z.string(),
   name: z.string(),
   completedAt: z.string(),
