@@ -63,11 +63,11 @@ CREATE TABLE "signing_keys" (
 --> statement-breakpoint
 CREATE TABLE "videos" (
 	"key" uuid PRIMARY KEY NOT NULL,
-	"studio_id" uuid NOT NULL,
+	"studio_id" uuid,
 	"status" text DEFAULT 'ready' NOT NULL,
 	"bytes" bigint DEFAULT 0 NOT NULL,
+	"uploaded_at" timestamp with time zone,
 	"unused_since" timestamp with time zone,
-	"queued_at" timestamp with time zone,
 	"attempts" integer DEFAULT 0 NOT NULL,
 	"lease_id" uuid,
 	"lease_ends_at" timestamp with time zone
@@ -204,7 +204,7 @@ ALTER TABLE "earned_badges" ADD CONSTRAINT "earned_badges_membership_id_membersh
 ALTER TABLE "earned_badges" ADD CONSTRAINT "earned_badges_badge_id_badges_id_fk" FOREIGN KEY ("badge_id") REFERENCES "public"."badges"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "movements" ADD CONSTRAINT "movements_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "movements" ADD CONSTRAINT "movements_video_key_videos_key_fk" FOREIGN KEY ("video_key") REFERENCES "public"."videos"("key") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "videos" ADD CONSTRAINT "videos_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "videos" ADD CONSTRAINT "videos_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "path_parts" ADD CONSTRAINT "path_parts_path_id_paths_id_fk" FOREIGN KEY ("path_id") REFERENCES "public"."paths"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "path_revisions" ADD CONSTRAINT "path_revisions_path_id_paths_id_fk" FOREIGN KEY ("path_id") REFERENCES "public"."paths"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "paths" ADD CONSTRAINT "paths_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint

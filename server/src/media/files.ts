@@ -1,4 +1,4 @@
-import { mkdir, rm } from 'node:fs/promises';
+import { mkdir, open, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import type { Settings } from '../settings';
@@ -7,8 +7,13 @@ export function videoFolder({ dataDir }: Settings): string {
   return join(dataDir, 'videos');
 }
 
-export async function makeVideoFolder(settings: Settings): Promise<void> {
-  await mkdir(videoFolder(settings), { recursive: true, mode: 0o700 });
+/** Files still being written. Backups leave it out. */
+export function draftFolder(settings: Settings): string {
+  return join(videoFolder(settings), 'drafts');
+}
+
+export async function makeFolders(settings: Settings): Promise<void> {
+  await mkdir(draftFolder(settings), { recursive: true, mode: 0o700 });
 }
 
 /** The converted video, the only file that is ever served. */
@@ -27,4 +32,15 @@ export function sourceFile(settings: Settings, key: string): string {
 
 export async function removeFiles(...files: string[]): Promise<void> {
   await Promise.all(files.map((file) => rm(file, { force: true })));
+}
+
+/** Gets a draft safely onto the disk, and gives its size. */
+export async function flushDraft(draft: string): Promise<number> {
+  const handle = await open(draft, 'r+');
+  try {
+    await handle.sync();
+    return (await handle.stat()).size;
+  } finally {
+    await handle.close();
+  }
 }

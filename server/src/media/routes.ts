@@ -1,6 +1,7 @@
+import multipart from '@fastify/multipart';
 import serveFiles from '@fastify/static';
 import { Refusal } from '@gym/core/api/refusals';
-import { getVideo, streamVideo } from '@gym/core/media/api';
+import { getVideo, streamVideo, uploadVideo } from '@gym/core/media/api';
 import { eq } from 'drizzle-orm';
 import type {
   FastifyError,
@@ -13,9 +14,11 @@ import type { Context } from '../context';
 import { requireMember, tokenOf } from '../http/access';
 import { publicUrlOf } from '../http/publicUrl';
 import { route } from '../http/route';
-import { clipName, makeVideoFolder, videoFolder } from './files';
+import { startConverter } from './converter';
+import { clipName, makeFolders, videoFolder } from './files';
 import { isValidSignature, signedVideoUrl, signingSecret } from './signing';
 import { videos } from './tables';
+import { receiveVideo } from './upload';
 
 /** Players rely on HTTP's own answer, which tells them the real length. */
 function answerBadRange(
@@ -38,18 +41,30 @@ export async function registerMedia(
   const { db, settings } = ctx;
   // Read now, so that signing needs no query, even inside a transaction.
   await signingSecret(db);
-  await makeVideoFolder(settings);
+  await makeFolders(settings);
   await app.register(serveFiles, {
     root: videoFolder(settings),
     serve: false,
     cacheControl: false,
   });
 
+  await app.register(multipart, { limits: { parts: 10, fieldSize: 1024 } });
+
+  const converter = startConverter(ctx);
+  app.addHook('onClose', converter.stop);
+
+  route(app, uploadVideo, async ({ caller, request }) => {
+    const videoKey = await receiveVideo(ctx, caller.studioId, request);
+    void converter.wake();
+    return { videoKey };
+  });
+
   route(app, getVideo, async ({ params: { key }, request }) => {
     const [video] = await db.select().from(videos).where(eq(videos.key, key));
-    if (!video) throw new Refusal('not_found');
+    if (!video?.studioId) throw new Refusal('not_found');
     await requireMember(ctx, tokenOf(request), video.studioId);
-    if (video.status !== 'ready') throw new Refusal(`video_${video.status}`);
+    if (video.status === 'failed') throw new Refusal('video_failed');
+    if (video.status !== 'ready') throw new Refusal('video_processing');
     const signed = await signedVideoUrl(ctx, publicUrlOf(ctx, request), key);
     return { ...signed, bytes: video.bytes };
   });
