@@ -49,6 +49,7 @@ CREATE TABLE "movements" (
 	"studio_id" uuid NOT NULL,
 	"name" text NOT NULL,
 	"name_key" text NOT NULL,
+	"renamed" boolean DEFAULT false NOT NULL,
 	"instructions" text,
 	"video_key" uuid,
 	"unit" text,

@@ -1,4 +1,5 @@
 import { ACCOUNT_REFUSALS } from '../accounts/refusals';
+import { LIBRARY_REFUSALS } from '../library/refusals';
 import { MEDIA_REFUSALS } from '../media/refusals';
 import { PATH_REFUSALS } from '../paths/refusals';
 import { REWARD_REFUSALS } from '../rewards/refusals';
@@ -18,6 +19,7 @@ export const REFUSAL_STATUS = {
   unavailable: 503,
   limit_reached: 409,
   ...ACCOUNT_REFUSALS,
+  ...LIBRARY_REFUSALS,
   ...MEDIA_REFUSALS,
   ...PATH_REFUSALS,
   ...REWARD_REFUSALS,

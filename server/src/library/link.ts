@@ -14,10 +14,10 @@ export type LinkedExercise = Omit<ExerciseInput, 'videoKey'> & {
   movementId: string;
 };
 
-async function assertOwnVideos(
+export async function assertOwnVideos(
   tx: Db,
   studioId: string,
-  inputs: ExerciseInput[]
+  inputs: { videoKey?: string | null }[]
 ): Promise<void> {
   const keys = [...new Set(inputs.flatMap((input) => input.videoKey ?? []))];
   if (keys.length === 0) return;
@@ -95,10 +95,9 @@ export async function exerciseDescriber(
 
   return (stored) => {
     const entry = library.get(stored.movementId);
-    const renamed = entry && entry.nameKey !== movementKey(stored.name);
     return {
       ...stored,
-      name: renamed ? entry.name : stored.name,
+      name: entry?.renamed ? entry.name : stored.name,
       videoKey: entry?.videoKey ?? null,
       instructions: entry?.instructions ?? null,
       unit: entry?.unit ?? null,

@@ -14,6 +14,8 @@ export const movements = pgTable(
       .references(() => studios.id, { onDelete: 'cascade' }),
     name: text().notNull(),
     nameKey: text().notNull(),
+    /** Until an admin renames it, each use keeps the spelling it was saved with. */
+    renamed: boolean().notNull().default(false),
     instructions: text(),
     videoKey: uuid().references(() => videos.key, { onDelete: 'set null' }),
     unit: text().$type<Unit>(),

@@ -1,0 +1,3 @@
+export const LIBRARY_REFUSALS = {
+  name_taken: 409,
+} as const;
