@@ -160,6 +160,45 @@ CREATE TABLE "streaks" (
 	"streak" jsonb NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "purchases" (
+	"membership_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"studio_id" uuid NOT NULL,
+	"shop_item_id" uuid,
+	"kind" text,
+	"title" text,
+	"target_stage_id" uuid,
+	"currency" text NOT NULL,
+	"price" integer NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "purchases_membership_id_id_pk" PRIMARY KEY("membership_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "shop_items" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"studio_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"price_stars" integer NOT NULL,
+	"price_hearts" integer NOT NULL,
+	"active" boolean NOT NULL,
+	"title" text,
+	"description" text,
+	"stock" integer
+);
+--> statement-breakpoint
+CREATE TABLE "vouchers" (
+	"studio_id" uuid NOT NULL,
+	"code" text NOT NULL,
+	"membership_id" uuid NOT NULL,
+	"purchase_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"closed_at" timestamp with time zone,
+	"closed_by" uuid,
+	CONSTRAINT "vouchers_studio_id_code_pk" PRIMARY KEY("studio_id","code"),
+	CONSTRAINT "vouchers_membershipId_purchaseId_unique" UNIQUE("membership_id","purchase_id")
+);
+--> statement-breakpoint
 CREATE TABLE "memberships" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -216,6 +255,10 @@ ALTER TABLE "path_progress" ADD CONSTRAINT "path_progress_membership_id_membersh
 ALTER TABLE "repeat_days" ADD CONSTRAINT "repeat_days_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "runs" ADD CONSTRAINT "runs_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "streaks" ADD CONSTRAINT "streaks_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "purchases" ADD CONSTRAINT "purchases_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shop_items" ADD CONSTRAINT "shop_items_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "vouchers" ADD CONSTRAINT "vouchers_closed_by_memberships_id_fk" FOREIGN KEY ("closed_by") REFERENCES "public"."memberships"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "vouchers" ADD CONSTRAINT "vouchers_purchase_fk" FOREIGN KEY ("membership_id","purchase_id") REFERENCES "public"."purchases"("membership_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "studios" ADD CONSTRAINT "studios_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -233,4 +276,8 @@ CREATE INDEX "exercise_logs_latest_index" ON "exercise_logs" USING btree ("membe
 CREATE INDEX "ledger_entries_currency_index" ON "ledger_entries" USING btree ("studio_id","at") WHERE stars <> 0 or hearts <> 0;--> statement-breakpoint
 CREATE INDEX "path_progress_path_id_index" ON "path_progress" USING btree ("path_id");--> statement-breakpoint
 CREATE INDEX "runs_membership_id_completed_at_index" ON "runs" USING btree ("membership_id","completed_at");--> statement-breakpoint
+CREATE INDEX "purchases_studio_id_created_at_index" ON "purchases" USING btree ("studio_id","created_at");--> statement-breakpoint
+CREATE INDEX "shop_items_studio_id_index" ON "shop_items" USING btree ("studio_id");--> statement-breakpoint
+CREATE INDEX "vouchers_studio_id_created_at_code_index" ON "vouchers" USING btree ("studio_id","created_at","code");--> statement-breakpoint
+CREATE INDEX "vouchers_closed_by_index" ON "vouchers" USING btree ("closed_by");--> statement-breakpoint
 CREATE INDEX "memberships_studio_id_index" ON "memberships" USING btree ("studio_id");

@@ -7,4 +7,6 @@ export const SHOP_REFUSALS = {
   gate_not_skippable: 409,
   hearts_full: 409,
   sold_out: 409,
+  heart_price_too_high: 409,
+  voucher_closed: 409,
 } as const;

@@ -1,6 +1,7 @@
 import { LIMITS } from '@gym/core/api/limits';
 import { Refusal } from '@gym/core/api/refusals';
 import { partIdsOf, type Path, type PathInput } from '@gym/core/paths/schemas';
+import { gatesAboveHeartCap } from '@gym/core/shop/offers';
 import { and, eq, ne, sql } from 'drizzle-orm';
 
 import type { Db } from '../db/database';
@@ -82,6 +83,10 @@ export function writePath(
   return db.transaction(async (tx) => {
     const studio = await bumpRules(tx, studioId);
     const revision = await takeNextRevision(tx, studio, input);
+    const { maxHearts } = studio.rewardConfig;
+    if (gatesAboveHeartCap(input.stages, maxHearts).length > 0) {
+      throw new Refusal('heart_price_too_high');
+    }
     await claimPartIds(tx, input);
     await retireRevision(tx, input.id, studio.rulesVersion);
 

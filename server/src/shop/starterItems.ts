@@ -1,3 +1,14 @@
-import type { Db } from '../db/database';
+import { randomUUID } from 'node:crypto';
 
-export async function stockNewShop(_tx: Db, _studioId: string): Promise<void> {}
+import { STARTER_ITEMS } from '@gym/core/shop/starterItems';
+
+import type { Db } from '../db/database';
+import { shopItems } from './tables';
+
+export async function stockNewShop(tx: Db, studioId: string): Promise<void> {
+  await tx
+    .insert(shopItems)
+    .values(
+      STARTER_ITEMS.map((item) => ({ ...item, id: randomUUID(), studioId }))
+    );
+}
