@@ -160,6 +160,82 @@ CREATE TABLE "streaks" (
 	"streak" jsonb NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "closures" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"studio_id" uuid NOT NULL,
+	"first_date" date NOT NULL,
+	"last_date" date NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "participations" (
+	"session_id" uuid NOT NULL,
+	"membership_id" uuid NOT NULL,
+	"studio_id" uuid NOT NULL,
+	"joined_at" timestamp with time zone,
+	"left_at" timestamp with time zone,
+	"present_since" timestamp with time zone,
+	"present_ms" integer DEFAULT 0 NOT NULL,
+	"mark" boolean,
+	"holds_place" boolean DEFAULT false NOT NULL,
+	"credited_at" timestamp with time zone,
+	"granted" jsonb,
+	"taken_back" jsonb,
+	CONSTRAINT "participations_session_id_membership_id_pk" PRIMARY KEY("session_id","membership_id")
+);
+--> statement-breakpoint
+CREATE TABLE "series" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"studio_id" uuid NOT NULL,
+	"trainer_id" uuid,
+	"title" text NOT NULL,
+	"duration_min" integer NOT NULL,
+	"capacity" integer,
+	"plan" jsonb NOT NULL,
+	"weekdays" integer[] NOT NULL,
+	"local_time" text NOT NULL,
+	"first_date" date NOT NULL,
+	"last_date" date,
+	"time_zone" text NOT NULL,
+	"placed_through" date NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"studio_id" uuid NOT NULL,
+	"trainer_id" uuid,
+	"title" text NOT NULL,
+	"duration_min" integer NOT NULL,
+	"capacity" integer,
+	"plan" jsonb NOT NULL,
+	"series_id" uuid,
+	"series_day" date,
+	"closure_id" uuid,
+	"starts_at" timestamp with time zone NOT NULL,
+	"status" text NOT NULL,
+	"spontaneous" boolean DEFAULT false NOT NULL,
+	"started_at" timestamp with time zone,
+	"ended_at" timestamp with time zone,
+	"roll_called" boolean DEFAULT false NOT NULL,
+	"exercise" jsonb,
+	"timer_running_since" timestamp with time zone,
+	"timer_banked_ms" bigint DEFAULT 0 NOT NULL,
+	CONSTRAINT "sessions_seriesId_seriesDay_unique" UNIQUE("series_id","series_day")
+);
+--> statement-breakpoint
+CREATE TABLE "unseen_class_rewards" (
+	"session_id" uuid NOT NULL,
+	"membership_id" uuid NOT NULL,
+	"payout" jsonb NOT NULL,
+	CONSTRAINT "unseen_class_rewards_membership_id_session_id_pk" PRIMARY KEY("membership_id","session_id")
+);
+--> statement-breakpoint
+CREATE TABLE "wall_links" (
+	"studio_id" uuid PRIMARY KEY NOT NULL,
+	"token_hash" text NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "wall_links_tokenHash_unique" UNIQUE("token_hash")
+);
+--> statement-breakpoint
 CREATE TABLE "purchases" (
 	"membership_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -255,6 +331,18 @@ ALTER TABLE "path_progress" ADD CONSTRAINT "path_progress_membership_id_membersh
 ALTER TABLE "repeat_days" ADD CONSTRAINT "repeat_days_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "runs" ADD CONSTRAINT "runs_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "streaks" ADD CONSTRAINT "streaks_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "closures" ADD CONSTRAINT "closures_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "participations" ADD CONSTRAINT "participations_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "participations" ADD CONSTRAINT "participations_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "series" ADD CONSTRAINT "series_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "series" ADD CONSTRAINT "series_trainer_id_memberships_id_fk" FOREIGN KEY ("trainer_id") REFERENCES "public"."memberships"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_trainer_id_memberships_id_fk" FOREIGN KEY ("trainer_id") REFERENCES "public"."memberships"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_series_id_series_id_fk" FOREIGN KEY ("series_id") REFERENCES "public"."series"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_closure_id_closures_id_fk" FOREIGN KEY ("closure_id") REFERENCES "public"."closures"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "unseen_class_rewards" ADD CONSTRAINT "unseen_class_rewards_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "unseen_class_rewards" ADD CONSTRAINT "unseen_class_rewards_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "wall_links" ADD CONSTRAINT "wall_links_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "purchases" ADD CONSTRAINT "purchases_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shop_items" ADD CONSTRAINT "shop_items_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vouchers" ADD CONSTRAINT "vouchers_closed_by_memberships_id_fk" FOREIGN KEY ("closed_by") REFERENCES "public"."memberships"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -276,6 +364,15 @@ CREATE INDEX "exercise_logs_latest_index" ON "exercise_logs" USING btree ("membe
 CREATE INDEX "ledger_entries_currency_index" ON "ledger_entries" USING btree ("studio_id","at") WHERE stars <> 0 or hearts <> 0;--> statement-breakpoint
 CREATE INDEX "path_progress_path_id_index" ON "path_progress" USING btree ("path_id");--> statement-breakpoint
 CREATE INDEX "runs_membership_id_completed_at_index" ON "runs" USING btree ("membership_id","completed_at");--> statement-breakpoint
+CREATE INDEX "closures_studio_id_last_date_index" ON "closures" USING btree ("studio_id","last_date");--> statement-breakpoint
+CREATE INDEX "participations_membership_id_index" ON "participations" USING btree ("membership_id");--> statement-breakpoint
+CREATE INDEX "participations_studio_id_credited_at_index" ON "participations" USING btree ("studio_id","credited_at");--> statement-breakpoint
+CREATE INDEX "participations_present_index" ON "participations" USING btree ("membership_id") WHERE "participations"."present_since" is not null;--> statement-breakpoint
+CREATE INDEX "series_studio_id_index" ON "series" USING btree ("studio_id");--> statement-breakpoint
+CREATE INDEX "series_trainer_id_index" ON "series" USING btree ("trainer_id");--> statement-breakpoint
+CREATE INDEX "sessions_studio_id_starts_at_index" ON "sessions" USING btree ("studio_id","starts_at");--> statement-breakpoint
+CREATE INDEX "sessions_status_starts_at_index" ON "sessions" USING btree ("status","starts_at");--> statement-breakpoint
+CREATE INDEX "sessions_trainer_id_starts_at_index" ON "sessions" USING btree ("trainer_id","starts_at");--> statement-breakpoint
 CREATE INDEX "purchases_studio_id_created_at_index" ON "purchases" USING btree ("studio_id","created_at");--> statement-breakpoint
 CREATE INDEX "shop_items_studio_id_index" ON "shop_items" USING btree ("studio_id");--> statement-breakpoint
 CREATE INDEX "vouchers_studio_id_created_at_code_index" ON "vouchers" USING btree ("studio_id","created_at","code");--> statement-breakpoint

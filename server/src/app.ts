@@ -1,6 +1,7 @@
 import websocket from '@fastify/websocket';
 import { LIMITS } from '@gym/core/api/limits';
 import { Refusal } from '@gym/core/api/refusals';
+import { LIVE_PROTOCOLS } from '@gym/core/sessions/events';
 import Fastify, { type FastifyInstance, LogController } from 'fastify';
 
 import { registerAccounts } from './accounts/routes';
@@ -68,7 +69,9 @@ export async function buildApp(
   await app.register(websocket, {
     options: {
       maxPayload: LIMITS.socketMessageBytes,
-      handleProtocols: (offered) => offered.has('bearer') && 'bearer',
+      handleProtocols: (offered) =>
+        Object.values(LIVE_PROTOCOLS).find((name) => offered.has(name)) ??
+        false,
     },
   });
   addSecurityHeaders(app, ctx.settings);

@@ -1,6 +1,9 @@
+import { DateTime } from 'luxon';
+
 import {
   addDays,
   type Day,
+  dayOf,
   daysBetween,
   instantOn,
   MINUTE_MS,
@@ -87,4 +90,41 @@ export function rematchDays(
     if (nearest && free.delete(nearest)) places.set(day, nearest);
   }
   return places;
+}
+
+/**
+ * The rule after the session of `day`, and all that follow, move to `startsAt`.
+ * Null if that is a week or more away, or a weekday that the series already has.
+ */
+export function shiftedRule(
+  rule: Recurrence,
+  timeZone: string,
+  day: Day,
+  startsAt: number
+): { rule: Recurrence; shiftDays: number } | null {
+  const newDay = dayOf(startsAt, timeZone);
+  const shiftDays = daysBetween(day, newDay);
+  const kept = rule.weekdays.filter((each) => each !== weekdayOf(day));
+  if (
+    Math.abs(shiftDays) > SESSION_LIMITS.seriesShiftDays ||
+    kept.includes(weekdayOf(newDay))
+  ) {
+    return null;
+  }
+
+  // The last session of that weekday must not move beyond the series' end.
+  const lastOfWeekday = (last: Day): Day =>
+    addDays(newDay, 7 * Math.floor(daysBetween(day, last) / 7));
+  return {
+    shiftDays,
+    rule: {
+      weekdays: [...kept, weekdayOf(newDay)].sort(),
+      localTime: DateTime.fromMillis(startsAt, { zone: timeZone }).toFormat(
+        'HH:mm'
+      ),
+      firstDate: newDay < rule.firstDate ? newDay : rule.firstDate,
+      lastDate:
+        rule.lastDate && laterDay(rule.lastDate, lastOfWeekday(rule.lastDate)),
+    },
+  };
 }
