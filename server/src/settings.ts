@@ -86,7 +86,7 @@ function numeric(message: string): z.ZodCoercedNumber {
 
 const environment = z.object({
   PORT: numeric('must be a port number').int().min(0).max(65535).default(3000),
-  HOST: z.string().default('127.0.0.1'),
+  HOST: z.string().optional(),
   DATA_DIR: z.string().optional(),
   // Not z.url(): an address for a Unix socket has no host.
   DATABASE_URL: z
@@ -117,7 +117,12 @@ const environment = z.object({
     .default('info'),
 });
 
-const DEMO_HOSTS = { demo: '127.0.0.1', lan: '0.0.0.0' };
+const LOOPBACK = '127.0.0.1';
+
+function hostFor(mode: Mode, given: string | undefined): string {
+  if (mode === 'demo') return LOOPBACK;
+  return given ?? (mode === 'lan' ? '0.0.0.0' : LOOPBACK);
+}
 
 export function readSettings(mode: Mode, env: NodeJS.ProcessEnv): Settings {
   // An empty line in an environment file means "not set".
@@ -141,7 +146,7 @@ export function readSettings(mode: Mode, env: NodeJS.ProcessEnv): Settings {
   return {
     mode,
     port: values.PORT,
-    host: real ? values.HOST : DEMO_HOSTS[mode],
+    host: hostFor(mode, values.HOST),
     dataDir: resolve(values.DATA_DIR ?? (real ? 'data' : 'demo-data')),
     databaseUrl: values.DATABASE_URL,
     smtpUrl: values.SMTP_URL,

@@ -43,6 +43,7 @@ test('the demo stays on loopback and off a real database', () => {
     dataDir: expect.stringMatching(/demo-data$/),
   });
   expect(readSettings('lan', env).databaseUrl).toBeUndefined();
+  expect(readSettings('lan', {}).host).toBe('0.0.0.0');
 });
 
 test.each([

@@ -1,4 +1,4 @@
-import { createReadStream, createWriteStream, existsSync } from 'node:fs';
+import { createWriteStream } from 'node:fs';
 import * as fs from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
@@ -7,38 +7,13 @@ import * as tar from 'tar';
 
 import { syncPath } from '../db/syncPath';
 import { OperatorError } from '../operatorError';
-import { type Manifest, manifest, MANIFEST_FILE, VIDEOS } from './manifest';
+import { type Manifest, manifest, MANIFEST_FILE } from './manifest';
 
-async function videosIn(folder: string): Promise<string[]> {
-  if (!existsSync(join(folder, VIDEOS))) return [];
-  const entries = await fs.readdir(join(folder, VIDEOS), {
-    withFileTypes: true,
-  });
-  return entries
-    .filter((entry) => entry.isFile())
-    .map((entry) => join(VIDEOS, entry.name));
-}
-
-/** A second name for a file, or a copy if the folders are on different disks. */
-async function duplicate(from: string, to: string): Promise<void> {
-  await fs.mkdir(dirname(to), { recursive: true });
-  await fs.link(from, to).catch(() => fs.copyFile(from, to));
-}
-
-/** Adds the videos to the staged rows. `file` appears only once it is whole. */
+/** `file` appears only once it is whole. */
 export async function writeArchive(
   file: string,
-  staging: string,
-  dataDir: string
+  staging: string
 ): Promise<void> {
-  // Staged first, so that a video deleted during the long packing still packs.
-  for (const video of await videosIn(dataDir)) {
-    await duplicate(join(dataDir, video), join(staging, video)).catch(
-      (error: NodeJS.ErrnoException) => {
-        if (error.code !== 'ENOENT') throw error;
-      }
-    );
-  }
   const partial = `${file}.${process.pid}.partial`;
   try {
     await pipeline(
@@ -62,29 +37,19 @@ export async function unpackArchive(
   staging: string
 ): Promise<Manifest> {
   try {
-    await pipeline(
-      createReadStream(file),
-      tar.extract({
-        cwd: staging,
-        strict: true,
-        preserveOwner: false,
-        filter: (_path, entry) => 'type' in entry && entry.type === 'File',
-      })
-    );
+    // Synchronous, or it would go on writing after it has reported an error.
+    tar.extract({
+      file,
+      sync: true,
+      cwd: staging,
+      strict: true,
+      preserveOwner: false,
+      filter: (_path, entry) => 'type' in entry && entry.type === 'File',
+    });
     const json = await fs.readFile(join(staging, MANIFEST_FILE), 'utf8');
     return manifest.parse(JSON.parse(json));
   } catch (error) {
     const { code = 'unknown format' } = error as NodeJS.ErrnoException;
     throw new OperatorError(`${file} cannot be read as a backup (${code}).`);
-  }
-}
-
-export async function placeVideos(
-  staging: string,
-  dataDir: string
-): Promise<void> {
-  for (const video of await videosIn(staging)) {
-    await duplicate(join(staging, video), join(dataDir, video));
-    syncPath(join(dataDir, video));
   }
 }

@@ -8,6 +8,7 @@ import type { Settings } from '../settings';
 import { columnList, listTables, type Table } from './catalog';
 import { type Manifest, MANIFEST_FILE, rowsFile } from './manifest';
 import { newStaging, removeStaging } from './staging';
+import { copyVideos } from './videos';
 
 async function dumpTable(tx: Db, table: Table, file: string): Promise<number> {
   let count = 0;
@@ -44,13 +45,15 @@ async function dumpTables(
   return { migrations, tables };
 }
 
-/** Writes every row, all from one snapshot, to a new staging folder. */
+/** Puts every row, all from one snapshot, and the videos in a new staging folder. */
 export async function dumpDatabase(
   db: Db,
   { dataDir, mode }: Settings
 ): Promise<string> {
   const folder = await newStaging(dataDir);
   try {
+    // Before and after, because files come and go while the rows are read.
+    await copyVideos(dataDir, folder);
     const manifest: Manifest = {
       format: 1,
       isDemo: mode !== 'serve',
@@ -59,6 +62,7 @@ export async function dumpDatabase(
         accessMode: 'read only',
       })),
     };
+    await copyVideos(dataDir, folder, { keepExisting: true });
     await writeFile(join(folder, MANIFEST_FILE), JSON.stringify(manifest));
     return folder;
   } catch (error) {

@@ -8,7 +8,6 @@ import * as z from 'zod';
  */
 
 export const MANIFEST_FILE = 'manifest.json';
-export const VIDEOS = 'videos';
 
 const sqlName = z.string().regex(/^\w+$/);
 

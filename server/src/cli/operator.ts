@@ -1,9 +1,10 @@
 import { existsSync } from 'node:fs';
 import { writeFile } from 'node:fs/promises';
 
-import { placeVideos, unpackArchive, writeArchive } from '../backup/archive';
+import { unpackArchive, writeArchive } from '../backup/archive';
 import { loadDatabase, refuseUnlessEmpty } from '../backup/load';
 import { newStaging, removeStaging } from '../backup/staging';
+import { copyVideos } from '../backup/videos';
 import { isServed } from '../db/postgres';
 import { createLog } from '../log';
 import { OperatorError } from '../operatorError';
@@ -33,7 +34,7 @@ export async function backup(file: string): Promise<void> {
   const settings = await settingsOfUsedFolder();
   const staging = await runJob(settings, { kind: 'dump' });
   try {
-    await writeArchive(file, staging, settings.dataDir);
+    await writeArchive(file, staging);
   } finally {
     await removeStaging(staging);
   }
@@ -68,7 +69,7 @@ export async function restore(file: string): Promise<void> {
       }
       await refuseUnlessEmpty(db);
       // Videos first: should the rows fail, the restore can simply be repeated.
-      await placeVideos(staging, dataDir);
+      await copyVideos(staging, dataDir);
       await loadDatabase(db, staging, manifest);
       if (manifest.isDemo) await writeFile(seededMarker(settings), '');
     } finally {

@@ -30,10 +30,10 @@ export async function emptyPostgres() {
 }
 
 /** Makes a new database, and returns how a server connects to it. */
-export async function testDatabase(): Promise<
-  (log: FastifyBaseLogger) => Promise<Database>
-> {
-  if (POSTGRES_URL) {
+export async function testDatabase(
+  embedded = false
+): Promise<(log: FastifyBaseLogger) => Promise<Database>> {
+  if (POSTGRES_URL && !embedded) {
     const url = await emptyPostgres();
     return (log) => openPostgres(url, log);
   }

@@ -39,6 +39,8 @@ interface Options {
   settings?: Partial<Settings>;
   mailer?: Mailer;
   webAppDir?: string;
+  /** Even when PostgreSQL is at hand. */
+  embedded?: boolean;
 }
 
 interface Shared extends Options {
@@ -177,6 +179,6 @@ export async function startTestServer(options: Options = {}) {
     ...options,
     settings: { ...defaults, ...options.settings },
     clock: createClock(options.now),
-    connect: await testDatabase(),
+    connect: await testDatabase(options.embedded),
   });
 }
