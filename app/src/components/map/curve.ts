@@ -28,7 +28,8 @@ export function startOf([a, b, c, d]: Curve, share: number): Curve {
   return [a, ab, abc, mix(abc, mix(bc, cd))];
 }
 
-export function svgPathOf([start, ...rest]: Curve): string {
-  const points = rest.map(({ x, y }) => `${x} ${y}`).join(' ');
-  return `M${start.x} ${start.y} C${points}`;
+/** A straight line from `from` to the curve, then the curve. */
+export function svgPathOf(from: Point, [start, ...rest]: Curve): string {
+  const pair = ({ x, y }: Point): string => `${x} ${y}`;
+  return `M${pair(from)} L${pair(start)} C${rest.map(pair).join(' ')}`;
 }

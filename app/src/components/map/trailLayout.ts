@@ -1,6 +1,7 @@
 import type { OpenRun } from '@gym/core/rewards/api';
 import type { PathInput } from '@gym/core/paths/schemas';
 import {
+  buyableGate,
   type Climber,
   entryStates,
   type EntryState,
@@ -12,10 +13,9 @@ export const DISC_SIZE = 60;
 export const EMBLEM_SIZE = 96;
 
 const STAGE_HEIGHT = 128;
-const PLAQUE_HEIGHT = 112;
-const GAP_BELOW_PLAQUE = 44;
-/** Room above the first disc for its label and halo. */
-export const TRAIL_TOP = 16;
+const PLAQUE_HEIGHT = 116;
+const GAP_BELOW_PLAQUE = 56;
+const GAP_ABOVE_EMBLEM = 24;
 
 /** How far discs stand from the edge. Uneven, so the trail looks walked. */
 const INSETS = [6, 22, 26, 4, 14];
@@ -32,8 +32,12 @@ export interface TrailStop {
   entry?: EntryState;
   /** Among the stages, or among the gates; from 1. */
   number: number;
+  /** What a locked stage waits for. */
+  followsGate: boolean;
   /** Completed entries before this one, as a share of all before it. */
   shareBehind: number;
+  /** The entries before this one that are not completed. */
+  entriesLeft: number;
   side: Side;
   /** Of the disc or emblem, within the row. */
   centre: Point;
@@ -44,22 +48,21 @@ export interface TrailStop {
   onward?: Curve;
   /** How much of `onward` is lit, from 0 to 1. */
   lit: number;
-  isCurrent: boolean;
+  isBuyable: boolean;
   run?: Pick<OpenRun, 'exercises' | 'completedExerciseIds'>;
   isWaiting: boolean;
 }
 
-export interface TrailInput {
+export interface TrailSource {
   path: PathInput;
   climber: Climber;
-  width: number;
-  fontScale: number;
   openRuns?: OpenRun[];
   waitingStageIds?: string[];
 }
 
-export function isFinished(entries: EntryState[]): boolean {
-  return entries.every(({ status }) => status === 'completed');
+interface TrailInput extends TrailSource {
+  width: number;
+  fontScale: number;
 }
 
 /** The first entry still to do; past the last once all are completed. */
@@ -70,7 +73,7 @@ export function placeOn(entries: EntryState[]): number {
 
 function litShare(entries: EntryState[], from: number): number {
   const next = entries[from + 1];
-  if (!next) return isFinished(entries) ? 1 : 0;
+  if (!next) return placeOn(entries) === entries.length ? 1 : 0;
   if (next.status !== 'locked') return 1;
   return entries[from]?.status === 'completed' ? SHARE_BEFORE_GATE : 0;
 }
@@ -81,7 +84,7 @@ type Footing = Pick<TrailStop, 'side' | 'centre' | 'height' | 'labelHeight'> & {
 };
 
 function stageFooting(number: number, input: TrailInput): Footing {
-  const height = Math.round(STAGE_HEIGHT * Math.max(1, input.fontScale));
+  const height = Math.round(STAGE_HEIGHT * input.fontScale);
   const side = number % 2 === 1 ? 'left' : 'right';
   const inset = (INSETS[(number - 1) % INSETS.length] ?? 0) + DISC_SIZE / 2;
   const labelHeight = height * 0.72;
@@ -91,14 +94,14 @@ function stageFooting(number: number, input: TrailInput): Footing {
 }
 
 function emblemFooting({ width, fontScale }: TrailInput): Footing {
-  const labelHeight = Math.round(PLAQUE_HEIGHT * Math.max(1, fontScale));
+  const labelHeight = Math.round(PLAQUE_HEIGHT * fontScale);
   const x = width / 2;
   const y = EMBLEM_SIZE / 2;
   const bottom = EMBLEM_SIZE + labelHeight;
   return {
     side: 'centre',
     centre: { x, y },
-    exit: { x, y: bottom - GAP_BELOW_PLAQUE / 2 },
+    exit: { x, y: bottom - 16 },
     height: bottom + GAP_BELOW_PLAQUE,
     labelHeight,
   };
@@ -120,27 +123,29 @@ export function layOutTrail(input: TrailInput): TrailStop[] {
     return { entry, number, ...footing };
   });
 
-  const place = placeOn(entries);
+  const buyableId = buyableGate(entries)?.id;
   let top = 0;
   let completed = 0;
   return placed.map(({ exit, ...own }, index) => {
     const next = placed[index + 1];
     const stageId = own.entry?.stage.id;
-    // An emblem needs headroom that a disc does not: the trail bends above it.
-    const height = own.height + (next?.side === 'centre' ? 24 : 0);
+    const isBeforeEmblem = next?.side === 'centre';
+    const height = own.height + (isBeforeEmblem ? GAP_ABOVE_EMBLEM : 0);
     const arrival = next && {
       x: next.centre.x,
-      y: height + (next.side === 'centre' ? 12 : next.centre.y),
+      y: height + (isBeforeEmblem ? 0 : next.centre.y),
     };
     const stop = {
       ...own,
       key: `${path.id}/${stageId ?? 'finish'}`,
       shareBehind: completed / Math.max(1, index),
+      entriesLeft: index - completed,
+      followsGate: entries[index - 1]?.stage.kind === 'gate',
+      isBuyable: stageId !== undefined && stageId === buyableId,
       top,
       height,
       onward: arrival && bendBetween(exit, arrival),
       lit: litShare(entries, index),
-      isCurrent: index === place,
       run: openRuns.find((run) => run.stageId === stageId),
       isWaiting: waitingStageIds.some((id) => id === stageId),
     };

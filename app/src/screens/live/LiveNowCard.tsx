@@ -1,0 +1,3 @@
+export function LiveNowCard(): null {
+  return null;
+}

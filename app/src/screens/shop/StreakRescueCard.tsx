@@ -1,0 +1,3 @@
+export function StreakRescueCard(): null {
+  return null;
+}
