@@ -1,5 +1,5 @@
 import { formatDuration, parseDuration } from '@gym/core/workout/duration';
-import { parseValue, stepValue } from '@gym/core/workout/values';
+import { parseValue, problemOf, stepValue } from '@gym/core/workout/values';
 import { expect, it } from 'vitest';
 
 it.each([
@@ -22,18 +22,19 @@ it('writes durations as a stopwatch does', () => {
 });
 
 it.each([
-  ['65,5', 'kg', { value: 65.5 }],
-  ['65.5', 'kg', { value: 65.5 }],
-  [' 65,5 ', 'kg', { value: 65.5 }],
-  ['6,5,5', 'kg', { problem: 'not_a_number' }],
-  ['', 'kg', { value: null }],
-  ['1,000', 'kg', { problem: 'not_a_number' }],
-  ['-5', 'kg', { problem: 'not_a_number' }],
-  ['100001', 'kg', { problem: 'too_large' }],
-  ['7,5', 'reps', { problem: 'not_whole' }],
-  ['1:30', 'sec', { value: 90 }],
+  ['65,5', 'kg', 65.5],
+  ['65.5', 'kg', 65.5],
+  [' 65,5 ', 'kg', 65.5],
+  ['6,5,5', 'kg', 'notANumber'],
+  ['', 'kg', null],
+  ['1,000', 'kg', 'notANumber'],
+  ['-5', 'kg', 'outOfRange'],
+  ['100001', 'kg', 'outOfRange'],
+  ['7,5', 'reps', 'notWhole'],
+  ['1:30', 'sec', 90],
 ] as const)('reads the value %j in %s as %j', (typed, unit, result) => {
-  expect(parseValue(typed, unit)).toEqual(result);
+  const value = parseValue(typed, unit);
+  expect(problemOf(value, unit) ?? value).toBe(result);
 });
 
 it('steps values without float dust or going below zero', () => {

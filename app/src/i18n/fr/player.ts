@@ -1,5 +1,127 @@
 import type { player as english } from '../en/player';
 
 export const player: typeof english = {
-  refusals: {},
+  phase: {
+    ready: 'Prépare-toi',
+    work: 'Effort',
+    rest: 'Repos',
+    done: 'Terminé',
+    paused: 'En pause',
+  },
+  setOf: 'Série %{set} sur %{sets}',
+  sets: {
+    one: '%{count} série',
+    other: '%{count} séries',
+  },
+  restFor: '%{length} de repos',
+  measure: {
+    kg: '%{count} kg',
+    reps: {
+      one: '%{count} rép.',
+      other: '%{count} rép.',
+    },
+    sec: '%{count} s',
+  },
+  call: {
+    ready: 'Prépare-toi : %{name}',
+    begin: '%{name}. C’est parti !',
+    go: 'C’est parti !',
+    set: 'Série %{set} sur %{sets}. C’est parti !',
+    lastSet: 'Dernière série. C’est parti !',
+    rest: 'Repos.',
+    restBefore: 'Repos. Ensuite : %{name}',
+    done: 'Terminé : %{name}',
+  },
+  overview: {
+    start: 'Commencer',
+    again: 'Recommencer',
+    passGate: 'Franchir la porte',
+    exercises: 'Exercices',
+    time: 'Durée',
+    timeLeft: 'Temps restant',
+    about: '~%{count} min',
+    done: 'Fait',
+    handsFree: 'Mains libres : pose ton téléphone et suis les bips.',
+    repeat:
+      'Tu as déjà terminé cette étape. La refaire rapporte la moitié des XP et compte pour ta série.',
+    locked: 'Encore verrouillée. La carte indique ce qu’il te manque.',
+    gone: 'Cette étape n’existe plus',
+    goneHint:
+      'Ton studio a modifié le parcours. Tu gardes tout ce que tu as gagné.',
+  },
+  preview: {
+    label: 'Aperçu : rien n’est enregistré',
+    short: 'Aperçu',
+    ended: 'Fin de l’aperçu',
+  },
+  exerciseOf: 'Exercice %{number} sur %{count}',
+  upNext: 'Ensuite :',
+  then: 'Ensuite : %{name}',
+  lastExercise: 'Dernier exercice',
+  controls: {
+    pause: 'Mettre en pause',
+    resume: 'Reprendre',
+    skip: 'Passer',
+    repeat: 'Refaire la série',
+    more: '%{count} secondes de plus',
+    less: '%{count} secondes de moins',
+  },
+  leave: {
+    label: 'Quitter l’entraînement',
+    title: 'Quitter l’entraînement ?',
+    message:
+      'Ta progression est conservée. Tu pourras reprendre ici plus tard.',
+    unsaved:
+      'Une partie de ton entraînement n’est pas enregistrée et serait perdue.',
+    confirm: 'Quitter',
+    cancel: 'Continuer',
+  },
+  saveFailed:
+    'Ton téléphone n’a pas pu enregistrer l’exercice. Libère de l’espace et réessaie.',
+  value: {
+    title: 'Tes valeurs',
+    open: 'Noter ou corriger des valeurs',
+    add: 'Ajouter une valeur',
+    logThis: 'Noter %{value}',
+    logged: 'Noté',
+    notLogged: 'Pas encore noté',
+    increase: 'Augmenter',
+    decrease: 'Diminuer',
+    best: 'Record %{value}',
+    last: 'Dernière fois %{value}',
+    newBest: 'Nouveau record !',
+    firstBest: 'Premier record !',
+    earlier: 'Exercice précédent',
+    later: 'Exercice suivant',
+    unit: 'Ce que tu notes',
+    units: {
+      kg: 'Poids',
+      reps: 'Répétitions',
+      sec: 'Secondes',
+    },
+    problems: {
+      notANumber: 'Saisis un nombre, par exemple 42,5.',
+      notWhole: 'Saisis un nombre entier.',
+      outOfRange: 'Saisis un nombre entre 0 et %{limit}.',
+    },
+  },
+  cues: {
+    title: 'Son et vibration',
+    beeps: 'Bips',
+    beepsHint: '3-2-1 et chaque changement, par-dessus ta musique',
+    voice: 'Voix',
+    voiceHint: 'Annonce les séries et l’exercice suivant',
+    haptics: 'Vibration',
+    hapticsHint: 'Une impulsion à chaque signal',
+    alerts: 'Notifications',
+    alertsHint: 'Chaque changement, dans une autre app ou téléphone verrouillé',
+  },
+  alerts: {
+    channel: 'Minuteur d’entraînement',
+    comeBack: 'Ouvre l’app pour continuer avec %{name}.',
+    collect: 'Ouvre l’app pour ta récompense.',
+    refused:
+      'Les notifications de cette app sont désactivées dans les réglages.',
+    openSettings: 'Ouvrir les réglages',
+  },
 };

@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Text } from 'react-native';
+
+export function Announcer({ text }: { text: string }): ReactElement {
+  return (
+    <Text role="status" aria-live="assertive" style={styles.unseen}>
+      {text}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  unseen: {
+    position: 'absolute',
+    width: 1,
+    height: 1,
+    overflow: 'hidden',
+    opacity: 0,
+  },
+});
