@@ -17,6 +17,7 @@ const SUITES: Record<string, { include: string[]; exclude?: string[] }> = {
   postgres: { include: [SERVER], exclude: [MEDIA, FAULTS] },
   media: { include: [MEDIA] },
   faults: { include: [FAULTS] },
+  fixture: { include: ['server/test/fixtures/record.ts'] },
 };
 
 export default defineConfig(({ mode }) => ({
