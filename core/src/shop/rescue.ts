@@ -19,7 +19,8 @@ export function rescuePlans(
   items: ShopItem[],
   balances: Balances
 ): RescuePlan[] {
-  const offers = offersOfKind(items, 'streakFreeze');
+  const inStock = items.filter(({ stock }) => (stock ?? count) >= count);
+  const offers = offersOfKind(inStock, 'streakFreeze');
   const free = offers.find(({ price }) => price === 0);
   const repeat = (offer: Offer | undefined, times: number): Offer[] =>
     offer ? Array<Offer>(times).fill(offer) : [];

@@ -1,12 +1,17 @@
+import { streakToday } from '@gym/core/rewards/streak';
 import type { ReactElement } from 'react';
 
+import { useStudio } from '../../store/account';
 import { useTraining } from '../../store/training';
-import { freezesToRescue } from './rescue/buyRescue';
+import { useToday } from '../home/parts/useToday';
 import { RescueOffer } from './rescue/RescueOffer';
 
 export function StreakRescueCard(): ReactElement | null {
   const training = useTraining();
-  const freezes = training ? freezesToRescue(training) : 0;
-  if (!training || freezes === 0) return null;
-  return <RescueOffer training={training} freezes={freezes} />;
+  const today = useToday(useStudio().studio.timeZone);
+  if (!training) return null;
+  const { freezesToRescue } = streakToday(training.standing.streak, today);
+  return freezesToRescue > 0 ? (
+    <RescueOffer training={training} freezes={freezesToRescue} />
+  ) : null;
 }

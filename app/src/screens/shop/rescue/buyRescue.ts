@@ -1,4 +1,4 @@
-import { streakToday } from '@gym/core/rewards/streak';
+import { type StreakToday, streakToday } from '@gym/core/rewards/streak';
 import type { RescuePlan } from '@gym/core/shop/rescue';
 import type { Training } from '@gym/core/sync/predict';
 import { dayOf } from '@gym/core/time/days';
@@ -9,9 +9,8 @@ import { currentTraining } from '../../../store/training';
 import { syncNow } from '../../../store/trainingSync';
 import { sendOrder } from '../checkout/sendOrder';
 
-export function freezesToRescue({ standing, rules }: Training): number {
-  const today = dayOf(serverNow(), rules.timeZone);
-  return streakToday(standing.streak, today).freezesToRescue;
+function streakNow({ standing, rules }: Training): StreakToday {
+  return streakToday(standing.streak, dayOf(serverNow(), rules.timeZone));
 }
 
 /**
@@ -25,7 +24,7 @@ export async function buyRescue(
   const training = currentTraining();
   if (!training) return false;
   let held = training.standing.streak.freezes.length;
-  const wanted = held + freezesToRescue(training);
+  const wanted = held + streakNow(training).freezesToRescue;
 
   const unpaid = wanted > held ? plan.slice(held - wanted) : [];
   for (let offer = unpaid[0]; offer && held < wanted; offer = unpaid[0]) {
@@ -35,7 +34,5 @@ export async function buyRescue(
   }
 
   await syncNow();
-  const after = currentTraining() ?? training;
-  const today = dayOf(serverNow(), after.rules.timeZone);
-  return streakToday(after.standing.streak, today).count > 0;
+  return streakNow(currentTraining() ?? training).count > 0;
 }
