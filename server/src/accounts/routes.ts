@@ -14,6 +14,7 @@ import type { Context } from '../context';
 import { describeDemo } from '../demo/describe';
 import { tokenOf } from '../http/access';
 import { route } from '../http/route';
+import { reviewConnections } from '../live/signals';
 import { listMemberships } from '../studios/memberships';
 import { redeemCode, sendCode } from './codes';
 import { users } from './tables';
@@ -33,9 +34,10 @@ export function registerAccounts(app: FastifyInstance, ctx: Context): void {
 
   route(app, verifyCode, ({ body }) => redeemCode(ctx, body));
 
-  route(app, revokeToken, ({ request }) =>
-    dropToken(db, tokenOf(request) ?? '')
-  );
+  route(app, revokeToken, async ({ caller, request }) => {
+    await dropToken(db, tokenOf(request) ?? '');
+    await reviewConnections(db, caller.userId);
+  });
 
   route(app, getMe, async ({ caller: { userId } }) => {
     const [user] = await db.select().from(users).where(eq(users.id, userId));

@@ -9,7 +9,7 @@ import { isServed } from '../db/postgres';
 import { createLog } from '../log';
 import { OperatorError } from '../operatorError';
 import { readSettings, type Settings } from '../settings';
-import { folderMaker, seededMarker } from './dataFolder';
+import { databaseFolder, folderMaker, seededMarker } from './dataFolder';
 import { runJob } from './jobs';
 import { openStorage } from './storage';
 
@@ -20,14 +20,22 @@ function settingsFor(isDemo: boolean, dataDir: string): Settings {
   });
 }
 
-/** A mistyped DATA_DIR must not end in an empty backup that looks fine. */
+/** A forgotten setting must not end in an empty backup that looks fine. */
 async function settingsOfUsedFolder(): Promise<Settings> {
   const { dataDir } = readSettings('serve', process.env);
   const maker = await folderMaker(dataDir);
-  if (maker) return settingsFor(maker === 'demo', dataDir);
-  throw new OperatorError(
-    `DATA_DIR ${dataDir} has never been served. Use the server's settings.`
-  );
+  if (!maker) {
+    throw new OperatorError(
+      `DATA_DIR ${dataDir} has never been served. Use the server's settings.`
+    );
+  }
+  const settings = settingsFor(maker === 'demo', dataDir);
+  if (!settings.databaseUrl && !existsSync(databaseFolder(settings))) {
+    throw new OperatorError(
+      `DATABASE_URL is not set, and ${dataDir} holds no database. Use the server's settings.`
+    );
+  }
+  return settings;
 }
 
 export async function backup(file: string): Promise<void> {

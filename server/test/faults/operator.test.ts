@@ -70,6 +70,10 @@ test('a damaged backup restores nothing, and a wrong folder is not backed up', a
   );
   await source.serve();
   await openStudio(source);
+  const forgetful = { ...source.env, DATABASE_URL: undefined };
+  expect(await runCommand(['backup', whole], forgetful)).toEqual(
+    fails('DATABASE_URL is not set')
+  );
   await runCommand(['backup', whole], source.env);
   await fs.writeFile(cut, (await fs.readFile(whole)).subarray(0, -300));
   await fs.writeFile(other, 'not a backup');
