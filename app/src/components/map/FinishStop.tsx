@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { useT } from '../../i18n/useT';
 import { Text } from '../ui/Text';
+import { Confetti } from './Confetti';
 import { Emblem } from './Emblem';
 import { Plaque } from './Plaque';
 import { StopTarget } from './StopTarget';
@@ -11,26 +12,37 @@ import { useIsReached } from './useGlide';
 
 export function FinishStop({ stop }: { stop: TrailStop }): ReactElement {
   const t = useT();
-  const isLit = useIsReached(stop.entriesLeft === 0);
-  const title = t('home.map.finish');
-  const detail =
-    stop.entriesLeft === 0
-      ? t('home.finished.short')
-      : t('home.map.stagesMissing', { count: stop.entriesLeft });
+  const isDone = stop.entriesLeft === 0;
+  const isLit = useIsReached(isDone);
+  const [wasLit] = useState(isLit);
+  const isFresh = isLit && !wasLit;
+  const title = t(isLit ? 'home.finished.title' : 'home.map.finish');
+  const detail = isDone
+    ? t('home.finished.message')
+    : t('home.map.stagesMissing', { count: stop.entriesLeft });
+
   return (
     <StopTarget label={`${title}, ${detail}`} style={styles.stop}>
-      <Emblem
-        icon="trophy"
-        color="star"
-        fraction={stop.shareBehind}
-        isLit={isLit}
-        isCalling={isLit}
-      />
+      <View style={styles.trophy}>
+        {isFresh && <Confetti />}
+        <Emblem
+          icon="trophy"
+          color="star"
+          fraction={stop.shareBehind}
+          isLit={isLit}
+          isCalling={isFresh}
+        />
+      </View>
       <Plaque isLit={isLit}>
-        <Text variant="strong" color={isLit ? 'text' : 'textSecondary'} center>
+        <Text
+          variant={isLit ? 'heading' : 'strong'}
+          color={isLit ? 'star' : 'textSecondary'}
+          aria-live="polite"
+          center
+        >
           {title}
         </Text>
-        <Text variant="caption" color={isLit ? 'star' : 'textMuted'} center>
+        <Text variant="caption" color="textSecondary" center>
           {detail}
         </Text>
       </Plaque>
@@ -40,4 +52,5 @@ export function FinishStop({ stop }: { stop: TrailStop }): ReactElement {
 
 const styles = StyleSheet.create({
   stop: { alignSelf: 'center', alignItems: 'center', maxWidth: '100%' },
+  trophy: { zIndex: 1 },
 });

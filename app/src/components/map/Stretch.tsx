@@ -32,7 +32,7 @@ export function Stretch({ from, bend, lit, width }: Props): ReactElement {
         <G fill="none" strokeLinecap="round">
           {share < 1 && (
             <>
-              <Path d={road} stroke={colors.card} strokeWidth={ROAD} />
+              <Path d={road} stroke={colors.track} strokeWidth={ROAD} />
               <Path
                 d={road}
                 stroke={colors.outline}

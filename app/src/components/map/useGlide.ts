@@ -6,9 +6,6 @@ import { motion } from '../../theme';
 
 const GLIDE_MS = 900;
 
-/** From a change on the map until the light reaches the next stop. */
-export const ARRIVAL_MS = motion.slideMs + GLIDE_MS;
-
 /** Follows `target` smoothly, once the screen has slid back into view. */
 export function useGlide(target: number): number {
   const still = useReducedMotion();

@@ -73,9 +73,7 @@ export const home: typeof english = {
   },
   finished: {
     title: 'Pfad geschafft!',
-    message:
-      'Du hast „%{title}“ ganz geschafft. Jede Etappe kannst du wiederholen.',
-    short: 'Alle Etappen geschafft',
+    message: 'Jede Etappe kannst du wiederholen',
   },
   refusals: {},
 };

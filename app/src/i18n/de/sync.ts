@@ -26,7 +26,6 @@ export const sync: typeof english = {
     stay: 'Angemeldet bleiben',
   },
   videos: {
-    download: 'Herunterladen',
     downloadLabel: 'Videos von %{title} herunterladen',
     kept: '%{kept} von %{total} Videos offline',
     stop: 'Download anhalten',

@@ -71,9 +71,7 @@ export const home = {
   },
   finished: {
     title: 'Path completed!',
-    message:
-      'You made it through all of “%{title}”. Every stage stays open to repeat.',
-    short: 'Every stage done',
+    message: 'Every stage stays open to repeat',
   },
   refusals: {},
 };

@@ -24,7 +24,6 @@ export const sync = {
     stay: 'Stay signed in',
   },
   videos: {
-    download: 'Download',
     downloadLabel: 'Download the videos of %{title}',
     kept: '%{kept} of %{total} videos offline',
     stop: 'Stop the download',

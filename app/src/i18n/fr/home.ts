@@ -73,8 +73,7 @@ export const home: typeof english = {
   },
   finished: {
     title: 'Parcours terminé !',
-    message: 'Tu as bouclé « %{title} ». Tu peux refaire chaque étape.',
-    short: 'Toutes les étapes sont faites',
+    message: 'Tu peux refaire chaque étape',
   },
   refusals: {},
 };

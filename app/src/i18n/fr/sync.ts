@@ -26,7 +26,6 @@ export const sync: typeof english = {
     stay: 'Garder ma session',
   },
   videos: {
-    download: 'Télécharger',
     downloadLabel: 'Télécharger les vidéos de %{title}',
     kept: 'Vidéos hors ligne : %{kept} sur %{total}',
     stop: 'Arrêter le téléchargement',

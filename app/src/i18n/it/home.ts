@@ -73,8 +73,7 @@ export const home: typeof english = {
   },
   finished: {
     title: 'Percorso completato!',
-    message: 'Hai concluso «%{title}». Puoi ripetere ogni tappa.',
-    short: 'Tutte le tappe completate',
+    message: 'Puoi ripetere ogni tappa',
   },
   refusals: {},
 };

@@ -26,7 +26,6 @@ export const sync: typeof english = {
     stay: 'Mantieni l’accesso',
   },
   videos: {
-    download: 'Scarica',
     downloadLabel: 'Scarica i video di %{title}',
     kept: 'Video offline: %{kept} su %{total}',
     stop: 'Interrompi il download',

@@ -25,7 +25,7 @@ function detailOf(t: Translate, { exercises, done }: NextUp): string {
 export function ContinueCard({ next, onPress }: Props): ReactElement {
   const t = useT();
   const lead = t(next.done > 0 ? 'home.next.resume' : 'home.next.start');
-  const detail = `${next.pathTitle} · ${detailOf(t, next)}`;
+  const detail = `${detailOf(t, next)} · ${next.pathTitle}`;
   return (
     <Card
       selected
@@ -40,7 +40,7 @@ export function ContinueCard({ next, onPress }: Props): ReactElement {
         <Text variant="heading" numberOfLines={2}>
           {next.stageTitle}
         </Text>
-        <Text variant="caption" color="textSecondary" numberOfLines={2}>
+        <Text variant="caption" color="textSecondary" numberOfLines={1}>
           {detail}
         </Text>
       </View>

@@ -8,7 +8,7 @@ import { formatWeekday } from '../../../i18n/format';
 import { useT } from '../../../i18n/useT';
 import { colors, faded, radius } from '../../../theme';
 
-const SIZE = 17;
+const LARGEST = 20;
 
 interface Props {
   weekday: number;
@@ -41,10 +41,10 @@ export function DayDot({ weekday, mark, isToday }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  day: { alignItems: 'center', gap: 2 },
+  day: { flex: 1, maxWidth: LARGEST, alignItems: 'center', gap: 2 },
   dot: {
-    width: SIZE,
-    height: SIZE,
+    width: '100%',
+    aspectRatio: 1,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.pill,

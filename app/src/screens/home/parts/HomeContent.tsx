@@ -2,8 +2,6 @@ import type { Training } from '@gym/core/sync/predict';
 import { lazy, type ReactElement, Suspense } from 'react';
 
 import { HomeList } from './HomeList';
-import { PathCelebration } from './PathCelebration';
-import { useJustFinished } from './useJustFinished';
 import { useOpenEntry } from './useOpenEntry';
 
 const GateSheet = lazy(async () => ({
@@ -16,7 +14,6 @@ export function HomeContent({
   training: Training;
 }): ReactElement {
   const { open, gate, closeGate } = useOpenEntry();
-  const finished = useJustFinished(training);
   return (
     <>
       <HomeList training={training} onOpen={open} />
@@ -24,12 +21,6 @@ export function HomeContent({
         <Suspense>
           <GateSheet {...gate} onClose={closeGate} />
         </Suspense>
-      )}
-      {finished.path && (
-        <PathCelebration
-          title={finished.path.title}
-          onClose={finished.dismiss}
-        />
       )}
     </>
   );

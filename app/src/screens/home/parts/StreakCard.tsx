@@ -67,6 +67,6 @@ export function StreakCard({ streak, timeZone, style }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  week: { flexDirection: 'row', justifyContent: 'space-between' },
+  week: { flexDirection: 'row', justifyContent: 'space-between', gap: 3 },
   freezes: { flexDirection: 'row', alignItems: 'center', gap: 2 },
 });

@@ -10,8 +10,3 @@ export function progressOn(
   );
   return { done: done.length, total: stages.length };
 }
-
-export function isFinished(path: Path, climber: Climber): boolean {
-  const { done, total } = progressOn(path, climber);
-  return done === total;
-}

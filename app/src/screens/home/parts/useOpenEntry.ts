@@ -34,7 +34,7 @@ export function useOpenEntry(): EntryOpener {
       } else if (exercises?.length === 0) {
         passGate(pathId, stageId).catch(showFailure);
       } else {
-        nav.go('Stage' as 'Home', { pathId, stageId } as never);
+        nav.go('Stage', { pathId, stageId });
       }
     },
     [nav]

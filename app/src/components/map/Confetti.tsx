@@ -1,8 +1,8 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { Animated, Easing, Platform, StyleSheet, View } from 'react-native';
 
-import { useReducedMotion } from '../../../hooks/useReducedMotion';
-import { colors } from '../../../theme';
+import { useReducedMotion } from '../../hooks/useReducedMotion';
+import { colors } from '../../theme';
 
 const BURST_MS = 2200;
 const TINTS = [colors.star, colors.accentText, colors.accentSoft, colors.text];
@@ -10,7 +10,7 @@ const TINTS = [colors.star, colors.accentText, colors.accentSoft, colors.text];
 const GOLDEN_ANGLE = 2.4;
 
 const PIECES = Array.from({ length: 44 }, (_, index) => {
-  const reach = 70 + 20 * Math.sqrt(index);
+  const reach = 60 + 15 * Math.sqrt(index);
   return {
     x: reach * Math.cos(index * GOLDEN_ANGLE),
     y: reach * Math.sin(index * GOLDEN_ANGLE),
