@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { Children, type ReactElement } from 'react';
 import {
   StyleSheet,
   Text as NativeText,
@@ -25,12 +25,17 @@ export function Text({
   style,
   ...rest
 }: TextProps): ReactElement {
+  // Inter's tabular digits come with a hyphen as wide as a digit.
+  const hyphenated = Children.toArray(rest.children).some(
+    (part) => typeof part === 'string' && part.includes('-')
+  );
   return (
     <NativeText
       maxFontSizeMultiplier={2}
       {...rest}
       style={[
         styles.text,
+        !hyphenated && styles.tabular,
         typography[variant],
         { color: colors[color] },
         center && styles.center,
@@ -41,6 +46,7 @@ export function Text({
 }
 
 const styles = StyleSheet.create({
-  text: { flexShrink: 1, fontVariant: ['tabular-nums'] },
+  text: { flexShrink: 1 },
+  tabular: { fontVariant: ['tabular-nums'] },
   center: { textAlign: 'center' },
 });

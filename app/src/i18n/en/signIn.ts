@@ -1,3 +1,46 @@
 export const signIn = {
+  lead: 'Take on your studio’s challenges, one stage at a time.',
+  email: 'Email',
+  sendCode: 'Send me a code',
+  codeTitle: 'Check your mail',
+  codeLead: 'We sent a code to %{email}. It works for 10 minutes.',
+  code: '6-digit code',
+  submit: 'Sign in',
+  sendAgain: 'Send a new code',
+  sentAgain: 'A new code is on its way.',
+  privacy: 'Privacy notice',
+  signOut: 'Sign out',
+  demo: {
+    accounts: 'Try a sample account',
+    code: 'This demo sends no mail. Enter %{code}.',
+    studioCode: 'The sample studio’s code is %{code}.',
+  },
+  name: {
+    title: 'What should we call you?',
+    lead: 'Your studio sees this name in sessions and on the leaderboard.',
+    label: 'Display name',
+  },
+  studio: {
+    title: 'Find your studio',
+    lead: 'Challenges, classes and rewards all come from your studio.',
+  },
+  join: {
+    way: 'Join studio',
+    wayHint: 'I have a code',
+    code: 'Studio code',
+    hint: 'Ask your trainer or at the front desk.',
+    unknown: 'No studio has this code. Check it and try again.',
+    submit: 'Join studio',
+  },
+  create: {
+    way: 'Create studio',
+    wayHint: 'I run a gym',
+    name: 'Studio name',
+    language: 'Default language',
+    submit: 'Create studio',
+  },
+  issues: {
+    studio_code: 'A studio code has 6 letters or digits.',
+  },
   refusals: {},
 };

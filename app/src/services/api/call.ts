@@ -8,7 +8,7 @@ import { serverUrl } from './address';
 import { setOnline } from './connection';
 import { Unreachable } from './errors';
 import { fetchWithin } from './fetchWithin';
-import { type RequestParts, requestPath } from './requestPath';
+import { type RequestParts, requestPath } from '@gym/core/api/requestPath';
 import { noteDateHeader } from './serverClock';
 
 const TIMEOUT_MS = 12_000;

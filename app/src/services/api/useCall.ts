@@ -11,7 +11,7 @@ import { useAccount } from '../../store/account';
 import { call } from './call';
 import { keepRead, recallRead } from './keptReads';
 import { queryClient } from './queryClient';
-import { requestPath } from './requestPath';
+import { requestPath } from '@gym/core/api/requestPath';
 
 export interface ReadOptions {
   enabled?: boolean;

@@ -4,7 +4,7 @@ import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import { useIsShown } from '../../hooks/useIsShown';
 import { useAccount } from '../../store/account';
 import { call } from './call';
-import { type RequestParts, requestPath } from './requestPath';
+import { type RequestParts, requestPath } from '@gym/core/api/requestPath';
 import type { ReadOptions } from './useCall';
 
 export interface Paging {

@@ -1,4 +1,4 @@
-import type { Endpoint } from '@gym/core/api/endpoint';
+import type { Endpoint } from './endpoint';
 
 export interface RequestParts {
   params?: unknown;
@@ -11,10 +11,9 @@ export function requestPath(endpoint: Endpoint, input: RequestParts): string {
   const path = endpoint.path.replace(/:(\w+)/g, (_, name: string) =>
     encodeURIComponent(params[name] ?? '')
   );
-  const search = new URLSearchParams(
-    Object.entries(input.query ?? {})
-      .filter(([, value]) => value != null)
-      .map(([name, value]) => [name, String(value)])
-  ).toString();
+  const search = Object.entries(input.query ?? {})
+    .filter(([, value]) => value != null)
+    .map(([name, value]) => `${name}=${encodeURIComponent(String(value))}`)
+    .join('&');
   return search ? `${path}?${search}` : path;
 }
