@@ -275,6 +275,13 @@ CREATE TABLE "vouchers" (
 	CONSTRAINT "vouchers_membershipId_purchaseId_unique" UNIQUE("membership_id","purchase_id")
 );
 --> statement-breakpoint
+CREATE TABLE "social_identities" (
+	"issuer" text NOT NULL,
+	"subject" text NOT NULL,
+	"user_id" uuid NOT NULL,
+	CONSTRAINT "social_identities_issuer_subject_pk" PRIMARY KEY("issuer","subject")
+);
+--> statement-breakpoint
 CREATE TABLE "memberships" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -347,6 +354,7 @@ ALTER TABLE "purchases" ADD CONSTRAINT "purchases_membership_id_memberships_id_f
 ALTER TABLE "shop_items" ADD CONSTRAINT "shop_items_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vouchers" ADD CONSTRAINT "vouchers_closed_by_memberships_id_fk" FOREIGN KEY ("closed_by") REFERENCES "public"."memberships"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vouchers" ADD CONSTRAINT "vouchers_purchase_fk" FOREIGN KEY ("membership_id","purchase_id") REFERENCES "public"."purchases"("membership_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "social_identities" ADD CONSTRAINT "social_identities_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "studios" ADD CONSTRAINT "studios_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -377,4 +385,5 @@ CREATE INDEX "purchases_studio_id_created_at_index" ON "purchases" USING btree (
 CREATE INDEX "shop_items_studio_id_index" ON "shop_items" USING btree ("studio_id");--> statement-breakpoint
 CREATE INDEX "vouchers_studio_id_created_at_code_index" ON "vouchers" USING btree ("studio_id","created_at","code");--> statement-breakpoint
 CREATE INDEX "vouchers_closed_by_index" ON "vouchers" USING btree ("closed_by");--> statement-breakpoint
+CREATE INDEX "social_identities_user_id_index" ON "social_identities" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "memberships_studio_id_index" ON "memberships" USING btree ("studio_id");

@@ -11,4 +11,5 @@ function packageFile(path: string): string {
 }
 
 export const MIGRATIONS_DIR = packageFile('server/migrations');
+export const DEMO_CLIPS_DIR = packageFile('server/clips');
 export const WEB_APP_DIR = packageFile('dist/web');

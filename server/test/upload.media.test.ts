@@ -77,7 +77,7 @@ test('what is no video is refused, whatever it is called', async () => {
   for (const file of files) {
     expect(await videos.upload(admin, file)).toMatchObject({
       status: 400,
-      code: 'not_a_video',
+      code: 'invalid_input',
     });
   }
   await expectNothingKept();
@@ -96,7 +96,7 @@ test("a playlist cannot bring in another studio's video", async () => {
     `ffconcat version 1.0\nfile ${theirs}.mp4\n`,
   ]) {
     const reply = await videos.upload(admin, Buffer.from(playlist), 'a.m3u8');
-    expect(reply.code).toBe('not_a_video');
+    expect(reply.code).toBe('invalid_input');
   }
 });
 
@@ -128,7 +128,7 @@ test('more than ten minutes is refused', async () => {
     'long.mp4',
     '-f lavfi -i color=s=16x16:r=1:d=610'
   );
-  expect((await videos.upload(admin, long)).code).toBe('video_too_long');
+  expect((await videos.upload(admin, long)).code).toBe('too_large');
   await expectNothingKept();
 });
 

@@ -12,6 +12,7 @@ export const getSignInOptions = endpoint({
   summary: 'What the sign-in screen offers on this server',
   reply: z.object({
     privacyUrl: z.string().nullable(),
+    providers: z.array(z.object({ id: z.string(), name: z.string() })),
     /** Only in the demo on loopback, where one fixed code signs anyone in. */
     demo: z
       .object({

@@ -1,6 +1,4 @@
 export const MEDIA_REFUSALS = {
-  not_a_video: 400,
-  video_too_long: 413,
   video_processing: 409,
   video_failed: 409,
   video_quota_reached: 409,

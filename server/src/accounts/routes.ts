@@ -25,6 +25,7 @@ export function registerAccounts(app: FastifyInstance, ctx: Context): void {
 
   route(app, getSignInOptions, async () => ({
     privacyUrl: settings.privacyUrl ?? null,
+    providers: settings.oidcProviders,
     demo: settings.mode === 'demo' ? await describeDemo(db) : null,
   }));
 

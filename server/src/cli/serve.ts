@@ -3,6 +3,7 @@ import { isIPv6 } from 'node:net';
 import { smtpMailer } from '../accounts/mailer';
 import { createContext } from '../context';
 import { createLog } from '../log';
+import { hasFfmpeg, INSTALL_FFMPEG } from '../media/ffmpeg';
 import { OperatorError } from '../operatorError';
 import { readSettings } from '../settings';
 import { runServer } from './runServer';
@@ -16,6 +17,8 @@ export async function serve(): Promise<void> {
     );
   }
   const log = createLog(settings.logLevel);
+  // No reason to keep a studio from training: only new videos need it.
+  if (!(await hasFfmpeg())) log.warn(INSTALL_FFMPEG);
   const mailer = smtpMailer(settings.smtpUrl, settings.mailFrom);
   const storage = await openStorage(settings, log);
   const ctx = createContext(storage, { settings, log, mailer });

@@ -75,9 +75,14 @@ export async function inspectVideo(file: string): Promise<{ hdr: boolean }> {
   )
     .then((json) => probed.parse(JSON.parse(json)))
     .catch(() => {
-      throw new Refusal('not_a_video', 'send an MP4, MOV, WebM, MKV or AVI');
+      throw new Refusal(
+        'invalid_input',
+        'not an MP4, MOV, WebM, MKV or AVI video'
+      );
     });
-  if (format.duration > LONGEST_SEC) throw new Refusal('video_too_long');
+  if (format.duration > LONGEST_SEC) {
+    throw new Refusal('too_large', `longer than ${LIMITS.videoSec} seconds`);
+  }
   return { hdr: HDR_CURVES.includes(streams[0].color_transfer) };
 }
 
