@@ -67,6 +67,12 @@ export async function buildApp(
 
   // Before the guard, or the socket of a refused handshake would stay open.
   await app.register(websocket, {
+    errorHandler(err, socket) {
+      // A bad frame is the sender's fault, and ws has closed the socket for it.
+      if ('code' in err && String(err.code).startsWith('WS_ERR_')) return;
+      ctx.log.error({ err }, 'A socket failed');
+      socket.terminate();
+    },
     options: {
       maxPayload: LIMITS.socketMessageBytes,
       handleProtocols: (offered) =>
