@@ -1,11 +1,11 @@
 import { LIMITS } from '@gym/core/api/limits';
 import { Refusal, type RefusalCode } from '@gym/core/api/refusals';
+import { requestPath } from '@gym/core/api/requestPath';
 import { uploadVideo, VIDEO_FIELD } from '@gym/core/media/api';
 
 import { serverUrl } from '../api/address';
 import { reportUnauthenticated } from '../api/call';
 import { Unreachable } from '../api/errors';
-import { requestPath } from '../api/requestPath';
 import { readToken } from '../token/token';
 import { postFile } from './postFile';
 import type { Transfer } from './transfer';
