@@ -86,7 +86,10 @@ export function VideoField({
               accessibilityLabel={t('media.remove')}
               variant="ghost"
               size="small"
-              onPress={() => onChange(null)}
+              onPress={() => {
+                cancel();
+                onChange(null);
+              }}
             />
           </Row>
         </>

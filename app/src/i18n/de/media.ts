@@ -6,7 +6,7 @@ export const media: typeof english = {
   replace: 'Video ersetzen',
   remove: 'Video entfernen',
   cancel: 'Hochladen abbrechen',
-  hint: 'Es läuft ohne Ton in Schleife, ein paar saubere Wiederholungen reichen. Bis %{minutes} Minuten und %{megabytes} MB.',
+  hint: 'Es läuft ohne Ton in Schleife, ein paar saubere Wiederholungen reichen. Bis %{minutes} Minuten und %{megabytes}\u00a0MB.',
   uploading: 'Lädt hoch: %{percent} %',
   stay: 'Bleib auf dieser Seite, bis es fertig ist.',
   converting: 'Video wird vorbereitet',
@@ -15,7 +15,7 @@ export const media: typeof english = {
   notAVideo:
     'Diese Datei ist kein lesbares Video. Wähle eine MP4-, MOV- oder WebM-Datei.',
   tooLarge:
-    'Das Video ist zu groß. Kürze es auf höchstens %{minutes} Minuten und %{megabytes} MB.',
+    'Das Video ist zu groß. Kürze es auf höchstens %{minutes} Minuten und %{megabytes}\u00a0MB.',
   gone: 'Dieses Video liegt nicht mehr auf dem Server. Ersetze oder entferne es.',
   refusals: {
     video_processing: 'Das Video wird noch vorbereitet.',

@@ -4,14 +4,14 @@ export const media = {
   replace: 'Replace video',
   remove: 'Remove video',
   cancel: 'Cancel upload',
-  hint: 'It loops without sound, so a few clean reps are enough. Up to %{minutes} minutes and %{megabytes} MB.',
+  hint: 'It loops without sound, so a few clean reps are enough. Up to %{minutes} minutes and %{megabytes}\u00a0MB.',
   uploading: 'Uploading: %{percent}%',
   stay: 'Stay on this screen until it’s done.',
   converting: 'Preparing the video',
   convertingHint: 'You can save now. Members see it as soon as it’s ready.',
   notAVideo: 'That file isn’t a video we can read. Choose an MP4, MOV or WebM.',
   tooLarge:
-    'That video is too large. Trim it to %{minutes} minutes and %{megabytes} MB at most.',
+    'That video is too large. Trim it to %{minutes} minutes and %{megabytes}\u00a0MB at most.',
   gone: 'This video is no longer on the server. Replace or remove it.',
   refusals: {
     video_processing: 'The video is still being prepared.',

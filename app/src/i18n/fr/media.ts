@@ -6,7 +6,7 @@ export const media: typeof english = {
   replace: 'Remplacer la vidéo',
   remove: 'Retirer la vidéo',
   cancel: 'Annuler l’envoi',
-  hint: 'Elle tourne en boucle, sans son : quelques répétitions propres suffisent. Jusqu’à %{minutes} minutes et %{megabytes} Mo.',
+  hint: 'Elle tourne en boucle, sans son : quelques répétitions propres suffisent. Jusqu’à %{minutes} minutes et %{megabytes}\u00a0Mo.',
   uploading: 'Envoi : %{percent} %',
   stay: 'Reste sur cet écran jusqu’à la fin.',
   converting: 'Préparation de la vidéo',
@@ -15,7 +15,7 @@ export const media: typeof english = {
   notAVideo:
     'Ce fichier n’est pas une vidéo lisible. Choisis un MP4, un MOV ou un WebM.',
   tooLarge:
-    'Cette vidéo est trop volumineuse. Réduis-la à %{minutes} minutes et %{megabytes} Mo au plus.',
+    'Cette vidéo est trop volumineuse. Réduis-la à %{minutes} minutes et %{megabytes}\u00a0Mo au plus.',
   gone: 'Cette vidéo n’est plus sur le serveur. Remplace-la ou retire-la.',
   refusals: {
     video_processing: 'La vidéo est encore en préparation.',

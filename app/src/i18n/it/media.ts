@@ -6,7 +6,7 @@ export const media: typeof english = {
   replace: 'Sostituisci il video',
   remove: 'Rimuovi il video',
   cancel: 'Annulla il caricamento',
-  hint: 'Si ripete senza audio: bastano poche ripetizioni pulite. Fino a %{minutes} minuti e %{megabytes} MB.',
+  hint: 'Si ripete senza audio: bastano poche ripetizioni pulite. Fino a %{minutes} minuti e %{megabytes}\u00a0MB.',
   uploading: 'Caricamento: %{percent}%',
   stay: 'Resta su questa schermata fino alla fine.',
   converting: 'Preparazione del video',
@@ -14,7 +14,7 @@ export const media: typeof english = {
   notAVideo:
     'Questo file non è un video leggibile. Scegli un MP4, un MOV o un WebM.',
   tooLarge:
-    'Il video è troppo grande. Riducilo a un massimo di %{minutes} minuti e %{megabytes} MB.',
+    'Il video è troppo grande. Riducilo a un massimo di %{minutes} minuti e %{megabytes}\u00a0MB.',
   gone: 'Questo video non è più sul server. Sostituiscilo o rimuovilo.',
   refusals: {
     video_processing: 'Il video è ancora in preparazione.',
