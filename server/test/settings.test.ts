@@ -1,4 +1,4 @@
-import { mkdir, stat } from 'node:fs/promises';
+import { chmod, mkdir, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import { expect, test } from 'vitest';
@@ -65,4 +65,13 @@ test('the demo refuses a database whose origin is unknown', async () => {
   await expect(
     claimDataFolder(readSettings('demo', { DATA_DIR }))
   ).rejects.toThrow('Choose another folder');
+});
+
+test('a folder that everyone shares is not taken over', async () => {
+  const DATA_DIR = await scratchFolder();
+  await chmod(DATA_DIR, 0o1777);
+  await mkdir(join(DATA_DIR, 'theirs'));
+  await expect(
+    claimDataFolder(readSettings('serve', { DATA_DIR }))
+  ).rejects.toThrow('shared');
 });

@@ -1,4 +1,4 @@
-import { existsSync } from 'node:fs';
+import { existsSync, readdirSync, statSync } from 'node:fs';
 import { chmod, mkdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
@@ -6,6 +6,7 @@ import { OperatorError } from '../operatorError';
 import type { Settings } from '../settings';
 
 const MARKER = 'made-by';
+const STICKY = 0o1000;
 
 export function databaseFolder({ dataDir }: Settings): string {
   return join(dataDir, 'database');
@@ -22,6 +23,14 @@ export async function folderMaker(dataDir: string): Promise<string | null> {
   return (await readFile(marker, 'utf8')).trim() || null;
 }
 
+/** Such as /tmp, which making it owner-only would take from everyone else. */
+function isShared(folder: string): boolean {
+  if (!existsSync(folder)) return false;
+  return (
+    (statSync(folder).mode & STICKY) !== 0 && readdirSync(folder).length > 0
+  );
+}
+
 /**
  * Anyone can sign in to the demo, so it must never open a real studio's data,
  * and its accounts must never become real ones.
@@ -35,6 +44,11 @@ export async function claimDataFolder(settings: Settings): Promise<void> {
   if (maker !== command) {
     throw new OperatorError(
       `DATA_DIR ${dataDir} was made by "${maker}", so "${command}" will not use it. Choose another folder.`
+    );
+  }
+  if (!marked && isShared(dataDir)) {
+    throw new OperatorError(
+      `DATA_DIR ${dataDir} is shared with other users. Name a folder inside it.`
     );
   }
   try {

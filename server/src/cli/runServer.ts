@@ -19,7 +19,10 @@ export async function runServer(
   const stopDueWork = await scheduleDueWork(ctx);
 
   async function stop(): Promise<void> {
-    setTimeout(() => app.server.closeAllConnections(), DRAIN_MS).unref();
+    setTimeout(() => {
+      app.server.closeAllConnections();
+      app.websocketServer.clients.forEach((socket) => socket.terminate());
+    }, DRAIN_MS).unref();
     await Promise.all([app.close(), stopDueWork()]);
     await storage.close();
   }
