@@ -1,11 +1,11 @@
-import type { OpenRun } from '@gym/core/rewards/api';
 import type { PathInput } from '@gym/core/paths/schemas';
 import {
   buyableGate,
   type Climber,
-  entryStates,
   type EntryState,
+  entryStates,
 } from '@gym/core/paths/status';
+import type { OpenRun } from '@gym/core/rewards/api';
 
 import { bendBetween, type Curve, type Point } from './curve';
 
