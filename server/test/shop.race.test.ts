@@ -2,8 +2,11 @@ import { randomUUID } from 'node:crypto';
 
 import { totalOf } from '@gym/core/rewards/ledger';
 import { handOverVoucher, refundVoucher } from '@gym/core/shop/voucherApi';
+import { eq, sql } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 
+import { bumpRules } from '../src/rewards/rulebook';
+import { studios } from '../src/studios/tables';
 import { startTestServer } from './support/server';
 import { outcomeOf, shoppingIn } from './support/shop';
 import { aGate, aPath, aStage } from './support/training';
@@ -123,4 +126,32 @@ test('a voucher is handed over or refunded, never both or twice', async () => {
   const restored = winner === 'refunded' ? 1 : 0;
   expect((await shop.home()).membership.stars).toBe(restored);
   expect((await shop.item('perk')).stock).toBe(restored);
+});
+
+test('a heart price waits for a cap that is being lowered, and is refused', async () => {
+  const shop = await openShop();
+  const gated = aPath([aStage(), aGate({ unlockCostHearts: 4 })]);
+  const waiting = sql`select from pg_stat_activity
+    where datname = current_database() and wait_event_type = 'Lock'`;
+
+  const saves = await second.db.transaction(async (tx) => {
+    const { id, rewardConfig } = await bumpRules(tx, shop.studio.id);
+    const started = [shop.stock({ priceHearts: 4 }), shop.save(gated)].map(
+      outcomeOf
+    );
+    await expect
+      .poll(async () => (await server.db.execute(waiting)).rows, {
+        timeout: 5000,
+      })
+      .toHaveLength(2);
+    await tx
+      .update(studios)
+      .set({ rewardConfig: { ...rewardConfig, maxHearts: 3 } })
+      .where(eq(studios.id, id));
+    return started;
+  });
+  expect(await Promise.all(saves)).toEqual([
+    'heart_price_too_high',
+    'heart_price_too_high',
+  ]);
 });

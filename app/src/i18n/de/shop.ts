@@ -31,6 +31,7 @@ export const shop: typeof english = {
   or: 'oder',
   held: 'Du hast %{count}',
   left: 'Noch %{count}',
+  full: 'Voll',
   soldOut: 'Ausverkauft',
   buyItem: '%{item} kaufen: %{price}',
   noGate: 'Gerade gibt es kein Tor, das du abkürzen kannst.',

@@ -28,7 +28,7 @@ export const shopAdmin: typeof english = {
     active: 'Im Verkauf',
     activeHint: 'Ausgeschaltet sehen Mitglieder den Artikel nicht.',
     delete: '„%{item}“ löschen?',
-    deleteMessage: 'Was Mitglieder schon gekauft haben, bleibt ihnen.',
+    purchasesStay: 'Was Mitglieder schon gekauft haben, bleibt ihnen.',
   },
   desk: {
     title: 'Gutscheine ausgeben',

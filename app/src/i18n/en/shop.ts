@@ -27,6 +27,7 @@ export const shop = {
   or: 'or',
   held: 'You have %{count}',
   left: '%{count} left',
+  full: 'Full',
   soldOut: 'Sold out',
   buyItem: 'Buy %{item}: %{price}',
   noGate: 'There is no gate that you can skip right now.',

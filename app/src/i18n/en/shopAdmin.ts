@@ -26,7 +26,7 @@ export const shopAdmin = {
     active: 'On sale',
     activeHint: 'When off, members don’t see it.',
     delete: 'Delete “%{item}”?',
-    deleteMessage: 'What members have already bought stays theirs.',
+    purchasesStay: 'What members have already bought stays theirs.',
   },
   desk: {
     title: 'Voucher desk',

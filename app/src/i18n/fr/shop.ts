@@ -30,6 +30,7 @@ export const shop: typeof english = {
   or: 'ou',
   held: 'Tu en as %{count}',
   left: 'Plus que %{count}',
+  full: 'Au maximum',
   soldOut: 'Épuisé',
   buyItem: 'Acheter %{item} : %{price}',
   noGate: 'Aucune porte ne peut être passée pour l’instant.',

@@ -29,7 +29,7 @@ export const shopAdmin: typeof english = {
     active: 'En vente',
     activeHint: 'Désactivé, l’article est masqué aux membres.',
     delete: 'Supprimer « %{item} » ?',
-    deleteMessage: 'Les membres gardent ce qu’ils ont déjà acheté.',
+    purchasesStay: 'Les membres gardent ce qu’ils ont déjà acheté.',
   },
   desk: {
     title: 'Bons à remettre',

@@ -31,6 +31,7 @@ export const shop: typeof english = {
   or: 'o',
   held: 'Ne hai %{count}',
   left: 'Ancora %{count}',
+  full: 'Al massimo',
   soldOut: 'Esaurito',
   buyItem: 'Compra %{item}: %{price}',
   noGate: 'Al momento non c’è nessuna porta da saltare.',

@@ -28,7 +28,7 @@ export const shopAdmin: typeof english = {
     active: 'In vendita',
     activeHint: 'Se è spento, i membri non lo vedono.',
     delete: 'Eliminare «%{item}»?',
-    deleteMessage: 'Ciò che i membri hanno già comprato resta loro.',
+    purchasesStay: 'Ciò che i membri hanno già comprato resta loro.',
   },
   desk: {
     title: 'Consegna buoni',

@@ -74,15 +74,16 @@ export function GatePayment({
             ? ITEM_LOOK.gateSkip
             : AMOUNT_LOOK[offer.currency];
           const amount = amountText(offer.currency, standing[offer.currency]);
+          const balance = t('shop.gate.youHave', { amount });
           return (
             <ChoiceRow
               key={keyOf(offer)}
-              title={
+              title={priceText(offer)}
+              hint={
                 offer.shopItemId
-                  ? `${t('shop.kinds.gateSkip')} · ${priceText(offer)}`
-                  : priceText(offer)
+                  ? `${t('shop.kinds.gateSkip')} · ${balance}`
+                  : balance
               }
-              hint={t('shop.gate.youHave', { amount })}
               left={<IconDisc name={icon} color={color} />}
               chosen={offer === chosen}
               onPress={() => {

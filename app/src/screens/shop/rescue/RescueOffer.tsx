@@ -3,7 +3,7 @@ import { offersOfKind } from '@gym/core/shop/offers';
 import { costOf, type RescuePlan, rescuePlans } from '@gym/core/shop/rescue';
 import type { Training } from '@gym/core/sync/predict';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Row } from '../../../components/layout/Row';
 import { Button } from '../../../components/ui/Button';
@@ -60,35 +60,39 @@ export function RescueOffer({
   }
 
   return (
-    <Card stripe="freeze" style={styles.card}>
-      <Row gap="ms" align="flex-start">
-        <IconDisc name="snow" color="freeze" size={44} />
-        <RowText
-          title={title}
-          hint={t('shop.rescue.message', { count: freezes })}
-        />
-      </Row>
-      <CheckoutError error={checkout.error} />
-      {plans.length === 0 && (
-        <Text variant="small" color="textSecondary">
-          {t('shop.rescue.tooDear', { price: choiceText(fullPrices) })}
-        </Text>
-      )}
-      {plans.map((plan, index) => {
-        const label = t('shop.rescue.buy', { price: totalText(costOf(plan)) });
-        return (
-          <Button
-            key={label}
-            label={label}
-            size="small"
-            variant={index === 0 ? 'primary' : 'secondary'}
-            busy={checkout.isPending && index === 0}
-            disabled={!online || checkout.isPending}
-            onPress={() => void rescue(plan, label)}
+    <View role="group" aria-label={title}>
+      <Card stripe="freeze" style={styles.card}>
+        <Row gap="ms" align="flex-start">
+          <IconDisc name="snow" color="freeze" size={44} />
+          <RowText
+            title={title}
+            hint={t('shop.rescue.message', { count: freezes })}
           />
-        );
-      })}
-    </Card>
+        </Row>
+        <CheckoutError error={checkout.error} />
+        {plans.length === 0 && (
+          <Text variant="small" color="textSecondary">
+            {t('shop.rescue.tooDear', { price: choiceText(fullPrices) })}
+          </Text>
+        )}
+        {plans.map((plan, index) => {
+          const label = t('shop.rescue.buy', {
+            price: totalText(costOf(plan)),
+          });
+          return (
+            <Button
+              key={label}
+              label={label}
+              size="small"
+              variant={index === 0 ? 'primary' : 'secondary'}
+              busy={checkout.isPending && index === 0}
+              disabled={!online || checkout.isPending}
+              onPress={() => void rescue(plan, label)}
+            />
+          );
+        })}
+      </Card>
+    </View>
   );
 }
 

@@ -44,6 +44,9 @@ export function ItemCard({
   const name = itemName(item);
   const offers = item.stock === 0 ? [] : itemOffers(item);
   const nearest = bestOffer(offers, standing);
+  const isFull =
+    item.kind === 'heartRefill' &&
+    standing.hearts >= training.rules.rewardConfig.maxHearts;
   const stock = stockText(item);
   const held =
     item.kind === 'streakFreeze' ? standing.streak.freezes.length : 0;
@@ -54,7 +57,7 @@ export function ItemCard({
         <IconDisc name={icon} color={color} size={44} />
         <RowText title={name} hint={itemEffect(item)} />
       </Row>
-      {nearest && <EarnHint offer={nearest} training={training} />}
+      {nearest && !isFull && <EarnHint offer={nearest} training={training} />}
       <Row wrap>
         {stock ? (
           <Chip
@@ -62,6 +65,7 @@ export function ItemCard({
             color={item.stock === 0 ? 'warning' : undefined}
           />
         ) : null}
+        {isFull && <Chip label={t('shop.full')} icon={icon} color={color} />}
         {held > 0 && (
           <Chip
             label={t('shop.held', { count: held })}
@@ -75,7 +79,7 @@ export function ItemCard({
               key={offer.currency}
               offer={offer}
               label={t('shop.buyItem', { item: name, price: priceText(offer) })}
-              affordable={shortfall(offer, standing) === 0}
+              affordable={!isFull && shortfall(offer, standing) === 0}
               disabled={!online}
               onPress={() => onChoose(offer)}
             />

@@ -96,7 +96,7 @@ export function useItemForm(
     if (!item) return;
     const isSure = await confirm({
       title: t('shopAdmin.form.delete', { item: itemName(item) }),
-      message: t('shopAdmin.form.deleteMessage'),
+      message: t('shopAdmin.form.purchasesStay'),
       confirmLabel: t('common.delete'),
       destructive: true,
     });
