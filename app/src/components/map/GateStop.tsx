@@ -6,7 +6,8 @@ import { StyleSheet } from 'react-native';
 import { useT } from '../../i18n/useT';
 import { space } from '../../theme';
 import { Row } from '../layout/Row';
-import { AmountPill } from '../ui/AmountPill';
+import { AMOUNT_LOOK } from '../ui/amountLook';
+import { Chip } from '../ui/Chip';
 import { Text } from '../ui/Text';
 import { Emblem } from './Emblem';
 import { Plaque } from './Plaque';
@@ -50,11 +51,11 @@ export function GateStop({ stop, entry, onPress }: Props): ReactElement {
       ['hearts', unlockCostHearts],
     ] as const
   ).flatMap(([kind, amount]) =>
-    stop.isBuyable && amount != null ? { kind, amount } : []
+    stop.isBuyable && amount != null
+      ? { ...AMOUNT_LOOK[kind], label: t(`common.${kind}`, { count: amount }) }
+      : []
   );
-  const offer = costs
-    .map(({ kind, amount }) => t(`common.${kind}`, { count: amount }))
-    .join(` ${t('home.map.or')} `);
+  const offer = costs.map(({ label }) => label).join(` ${t('home.map.or')} `);
 
   return (
     <StopTarget
@@ -71,18 +72,18 @@ export function GateStop({ stop, entry, onPress }: Props): ReactElement {
       <Plaque isLit={isCalling}>
         <StopLabel {...words} title={title} textAlign="center" />
         {offer !== '' && (
-          <Row wrap justify="center" style={styles.offer}>
+          <Row wrap gap="xs" justify="center" style={styles.offer}>
             <Text variant="caption" color="textSecondary">
               {t('home.map.openNow')}
             </Text>
             {costs.map((cost, index) => (
-              <Row key={cost.kind}>
+              <Row key={cost.icon} gap="xs">
                 {index > 0 && (
                   <Text variant="caption" color="textSecondary">
                     {t('home.map.or')}
                   </Text>
                 )}
-                <AmountPill {...cost} />
+                <Chip {...cost} />
               </Row>
             ))}
           </Row>

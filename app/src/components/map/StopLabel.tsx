@@ -21,19 +21,19 @@ export function StopLabel({
   return (
     <>
       <Text
-        variant="caption"
-        color={isOpen ? 'accentText' : 'textMuted'}
-        style={[styles.caption, { textAlign }]}
-      >
-        {caption}
-      </Text>
-      <Text
         variant="strong"
         color={state === 'locked' ? 'textSecondary' : 'text'}
         numberOfLines={2}
         style={[styles.whole, { textAlign }]}
       >
         {title}
+      </Text>
+      <Text
+        variant="caption"
+        color={isOpen ? 'accentText' : 'textMuted'}
+        style={[styles.caption, { textAlign }]}
+      >
+        {caption}
       </Text>
       {detail !== '' && (
         <Text

@@ -8,10 +8,10 @@ export type StopState = EntryState['status'] | 'underWay';
 
 export interface StopWords {
   state: StopState;
-  /** Such as "Stage 3 · Locked". */
+  /** Such as "Locked · Stage 3". */
   caption: string;
   detail: string;
-  /** All of it, for a screen reader. */
+  /** All of it in the order shown, for screen readers and voice control. */
   spoken: string;
 }
 
@@ -67,7 +67,7 @@ export function wordsFor(
   const details = detailsOf(t, stop, entry);
   return {
     state,
-    caption: name + DOT + stateText,
+    caption: stateText + DOT + name,
     detail: details.join(DOT),
     spoken: [stage.title, stateText, name, ...details].join(', '),
   };
