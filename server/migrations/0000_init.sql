@@ -191,6 +191,7 @@ CREATE TABLE "series" (
 	"duration_min" integer NOT NULL,
 	"capacity" integer,
 	"plan" jsonb NOT NULL,
+	"origin_id" uuid NOT NULL,
 	"weekdays" integer[] NOT NULL,
 	"local_time" text NOT NULL,
 	"first_date" date NOT NULL,

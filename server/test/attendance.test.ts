@@ -41,6 +41,25 @@ describe('the roll call', () => {
     ]);
   });
 
+  it('still knows the regulars after the class has moved', async () => {
+    const gym = await afterTwoWeeks();
+    const later = (await gym.calendar())[1]!;
+    const startsAt = '2027-02-02T17:00:00Z';
+    const { session } = await gym.call(
+      gym.trainer,
+      'PATCH',
+      `/sessions/${later.id}`,
+      { scope: 'following', startsAt }
+    );
+    expect(session.seriesId).not.toBe(gym.series.id);
+    const { rows } = await gym.call(
+      gym.trainer,
+      'GET',
+      `/sessions/${later.id}/roll-call`
+    );
+    expect(rows[0]).toMatchObject({ displayName: 'Zoë', regular: true });
+  });
+
   it('finds names without case or accents, and takes % as text', async () => {
     const gym = await studioWithClasses(server);
     await gym.join('Özlem');

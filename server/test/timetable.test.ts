@@ -1,10 +1,14 @@
+import { occurrences } from '@gym/core/sessions/recurrence';
 import type { Session } from '@gym/core/sessions/schemas';
+import { listSeries } from '@gym/core/sessions/timetableApi';
+import { addDays, dayOf, toIso } from '@gym/core/time/days';
 import { eq } from 'drizzle-orm';
+import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
 import { studios } from '../src/studios/tables';
 import { planned, studioWithClasses } from './support/classes';
-import { DAY } from './support/clock';
+import { DAY, HOUR } from './support/clock';
 import { startTestServer } from './support/server';
 
 const server = await startTestServer();
@@ -137,6 +141,15 @@ describe('changing the timetable', () => {
       'Ada',
     ]);
     expect(ids(after)).toEqual(ids(before));
+
+    // The Monday before the move stays, whatever becomes of the Fridays.
+    await gym.call(gym.admin, 'PATCH', `/series/${after[1]!.seriesId}`, {
+      lastDate: '2027-01-22',
+    });
+    expect(starts(await gym.calendar())).toEqual([
+      '01-11T17:00',
+      '01-22T18:30',
+    ]);
   });
 
   it('moves one weekday of several back, and refuses one that is taken', async () => {
@@ -234,6 +247,79 @@ describe('changing the timetable', () => {
     clock.advance(70 * DAY);
     await server.runDueWork();
     expect(await gym.calendar()).toEqual([]);
+  });
+
+  it('ends up with exactly the sessions of its rule, after any edits', async () => {
+    const dayIn = (min: number, max: number) =>
+      fc.integer({ min, max }).map((count) => addDays('2027-03-01', count));
+    const ruleEdit = fc.record(
+      {
+        weekdays: fc.subarray([1, 2, 3, 4, 5, 6, 7], {
+          minLength: 1,
+          maxLength: 3,
+        }),
+        localTime: fc.constantFrom('06:30', '18:00', '23:45'),
+        firstDate: dayIn(-10, 20),
+        lastDate: fc.option(dayIn(20, 80), { freq: 2 }),
+      },
+      { requiredKeys: [] }
+    );
+    const move = fc.record({
+      index: fc.nat(3),
+      hours: fc.integer({ min: -140, max: 140 }),
+    });
+    const edits = fc.array(fc.oneof(ruleEdit, move), {
+      minLength: 1,
+      maxLength: 4,
+    });
+
+    await fc.assert(
+      fc.asyncProperty(edits, async (steps) => {
+        const gym = await studioWithClasses(server, '2027-03-01T00:00:00Z');
+        const { id } = await gym.weekly({ firstDate: '2027-03-08' });
+        for (const step of steps) {
+          let [path, body]: [string, object] = [`/series/${id}`, step];
+          if ('hours' in step) {
+            const pivot = (await gym.calendar())[step.index];
+            if (!pivot) continue;
+            const startsAt = toIso(
+              Date.parse(pivot.startsAt) + step.hours * HOUR
+            );
+            [path, body] = [
+              `/sessions/${pivot.id}`,
+              { scope: 'following', startsAt },
+            ];
+          }
+          const { status } = await server.call(
+            gym.admin,
+            'PATCH',
+            gym.url + path,
+            body
+          );
+          expect([200, 400]).toContain(status);
+        }
+
+        const { series } = await server.api(gym.admin, listSeries, {
+          params: gym.params,
+          query: {},
+        });
+        const span = {
+          from: '2027-03-01',
+          through: '2027-04-28',
+          now: clock.now(),
+        };
+        const expected = series.flatMap((rule) =>
+          occurrences(rule, 'Europe/Berlin', span).map(({ day }) => day)
+        );
+        const days = (await gym.calendar()).map(({ startsAt }) =>
+          dayOf(Date.parse(startsAt), 'Europe/Berlin')
+        );
+        expect(days.filter((day) => day <= span.through)).toEqual(
+          expected.sort()
+        );
+      }),
+      { seed: 1, numRuns: 30 }
+    );
   });
 
   it('stops a whole series', async () => {

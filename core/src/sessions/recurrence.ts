@@ -93,7 +93,7 @@ export function rematchDays(
 }
 
 /**
- * The rule after the session of `day`, and all that follow, move to `startsAt`.
+ * The rule for the session of `day` and all that follow, moved to `startsAt`.
  * Null if that is a week or more away, or a weekday that the series already has.
  */
 export function shiftedRule(
@@ -122,7 +122,7 @@ export function shiftedRule(
       localTime: DateTime.fromMillis(startsAt, { zone: timeZone }).toFormat(
         'HH:mm'
       ),
-      firstDate: newDay < rule.firstDate ? newDay : rule.firstDate,
+      firstDate: shiftDays < 0 ? newDay : day,
       lastDate:
         rule.lastDate && laterDay(rule.lastDate, lastOfWeekday(rule.lastDate)),
     },

@@ -120,7 +120,7 @@ export class Audience {
 
   private announceTimetable(): void {
     const frame = frameOf({ type: 'timetable', studioId: this.studioId });
-    for (const peer of this.watchers.keys()) peer.sendFrame(frame);
+    for (const peer of this.watchers.keys()) peer.sendFrames(frame);
   }
 
   private announceCredit(membershipIds: string[]): void {
@@ -148,7 +148,7 @@ export class Audience {
           ...(await readWallView(this.ctx, this.studioId, publicUrl)),
         });
       frames.set(publicUrl, frame);
-      peer.sendFrame(frame);
+      peer.sendFrames(frame);
     }
   }
 }

@@ -1,3 +1,5 @@
+import type { Writable } from 'node:stream';
+
 import type { WebSocket } from '@fastify/websocket';
 import { LIMITS } from '@gym/core/api/limits';
 import { Refusal } from '@gym/core/api/refusals';
@@ -20,6 +22,12 @@ const MAX_UNSENT_BYTES = 1024 * 1024;
 
 export type Command = Exclude<ClientEvent, { type: 'ping' }>;
 
+export interface Line {
+  socket: WebSocket;
+  /** The connection beneath the socket. */
+  transport: Writable;
+}
+
 /** Encoded once, however many receive it. */
 export function frameOf(event: ServerEvent): Buffer {
   return Buffer.from(JSON.stringify(event));
@@ -35,6 +43,8 @@ function parse(data: string): ClientEvent | undefined {
 
 /** One open socket: its limits, its heartbeat, and its events in their order. */
 export class Peer {
+  private readonly socket: WebSocket;
+  private readonly transport: Writable;
   private queue = Promise.resolve();
   private waiting = 0;
   private answered = true;
@@ -42,9 +52,11 @@ export class Peer {
 
   constructor(
     private readonly ctx: Context,
-    private readonly socket: WebSocket,
+    { socket, transport }: Line,
     private readonly onCommand: (command: Command) => Promise<void>
   ) {
+    this.socket = socket;
+    this.transport = transport;
     socket.on('message', (data) => this.receive(String(data)));
     socket.on('pong', () => (this.answered = true));
   }
@@ -59,13 +71,17 @@ export class Peer {
   }
 
   send(event: ServerEvent): void {
-    this.sendFrame(frameOf(event));
+    this.sendFrames(frameOf(event));
   }
 
-  sendFrame(frame: Buffer): void {
+  /** In one write, since writing is most of what a broadcast costs. */
+  sendFrames(...frames: Buffer[]): void {
     // A phone this far behind is better off reconnecting to the current state.
     if (this.socket.bufferedAmount > MAX_UNSENT_BYTES) this.socket.terminate();
-    else if (this.isOpen) this.socket.send(frame, { binary: false });
+    if (!this.isOpen) return;
+    this.transport.cork();
+    for (const frame of frames) this.socket.send(frame, { binary: false });
+    this.transport.uncork();
   }
 
   close(code: number): void {

@@ -110,6 +110,7 @@ export class Room {
         ...timerReadingOf(state, this.ctx.now()),
       }),
     };
+    const changed = ALL_PARTS.filter((part) => parts.includes(part));
     const isOver = !state || !isUnfinished(state.status);
     const present =
       participants && new Set(participants.map((each) => each.membershipId));
@@ -127,10 +128,8 @@ export class Room {
         this.exit(peer);
         continue;
       }
-      for (const part of ALL_PARTS) {
-        if (frames && (!seat.greeted || parts.includes(part)))
-          peer.sendFrame(frames[part]);
-      }
+      const due = seat.greeted ? changed : ALL_PARTS;
+      if (frames) peer.sendFrames(...due.map((part) => frames[part]));
       seat.greeted = true;
       if (isOver) {
         peer.send({

@@ -1,4 +1,3 @@
-import type { WebSocket } from '@fastify/websocket';
 import { Refusal } from '@gym/core/api/refusals';
 import { CLOSE_UNAUTHENTICATED, LIVE_PATH } from '@gym/core/sessions/events';
 import {
@@ -17,7 +16,7 @@ import { route } from '../http/route';
 import { repeat } from '../repeat';
 import type { Join } from '../sessions/door';
 import { Hub } from './hub';
-import { CLOSE_OVER_LIMIT, Peer } from './peer';
+import { CLOSE_OVER_LIMIT, type Line, Peer } from './peer';
 import { LIVE_CHANNEL, type Signal } from './signals';
 import { createVenue, type Venue, Visitor } from './visitor';
 import {
@@ -38,11 +37,11 @@ function wallTokenOf({ headers }: FastifyRequest): string | undefined {
 
 function seatPerson(
   venue: Venue,
-  socket: WebSocket,
+  line: Line,
   request: FastifyRequest,
   userId: string
 ): void {
-  const visitor = new Visitor(venue, socket, tokenOf(request), userId);
+  const visitor = new Visitor(venue, line, tokenOf(request), userId);
   const open = venue.hub.socketsOf(userId).filter(([peer]) => peer.isOpen);
   // The oldest is most likely one that a phone lost without saying so.
   if (open.length >= SOCKETS_PER_PERSON) open[0]?.[0].close(CLOSE_OVER_LIMIT);
@@ -51,16 +50,16 @@ function seatPerson(
 
 function seatScreen(
   { ctx, hub }: Venue,
-  socket: WebSocket,
+  line: Line,
   request: FastifyRequest,
   link: WallLink
 ): void {
   const { studioId, tokenHash } = link;
   const audience = hub.audienceOf(studioId);
   if (audience.screenCount >= SCREENS_PER_STUDIO)
-    return socket.close(CLOSE_OVER_LIMIT);
+    return line.socket.close(CLOSE_OVER_LIMIT);
 
-  const peer = new Peer(ctx, socket, () =>
+  const peer = new Peer(ctx, line, () =>
     Promise.reject(new Refusal('forbidden', 'a wall screen only watches'))
   );
   hub.add(peer, { userId: null, studioIds: new Set([studioId]) });
@@ -85,10 +84,11 @@ function registerSocket(app: FastifyInstance, venue: Venue): void {
       },
     },
     (socket, request) => {
+      const line = { socket, transport: request.raw.socket };
       const link = wallLinks.get(request);
       if (request.caller)
-        seatPerson(venue, socket, request, request.caller.userId);
-      else if (link) seatScreen(venue, socket, request, link);
+        seatPerson(venue, line, request, request.caller.userId);
+      else if (link) seatScreen(venue, line, request, link);
       // A browser can read a close code, but not why a handshake failed.
       else socket.close(CLOSE_UNAUTHENTICATED);
     }

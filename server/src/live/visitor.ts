@@ -1,4 +1,3 @@
-import type { WebSocket } from '@fastify/websocket';
 import { Refusal } from '@gym/core/api/refusals';
 import { isUnfinished } from '@gym/core/sessions/lifecycle';
 import { LRUCache } from 'lru-cache';
@@ -13,7 +12,7 @@ import { readParticipations } from '../sessions/participations';
 import type { Actor } from '../sessions/rows';
 import type { Audience } from './audience';
 import type { Guest, Hub } from './hub';
-import { type Command, Peer } from './peer';
+import { type Command, type Line, Peer } from './peer';
 import { readLiveState } from './state';
 
 const SESSIONS_FOLLOWED = 20;
@@ -44,11 +43,11 @@ export class Visitor implements Guest {
 
   constructor(
     private readonly venue: Venue,
-    socket: WebSocket,
+    line: Line,
     private readonly token: string | undefined,
     readonly userId: string
   ) {
-    this.peer = new Peer(venue.ctx, socket, (command) => this.obey(command));
+    this.peer = new Peer(venue.ctx, line, (command) => this.obey(command));
   }
 
   readonly review = async (): Promise<void> => {

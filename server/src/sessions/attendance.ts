@@ -14,9 +14,11 @@ import {
   count,
   desc,
   eq,
+  inArray,
   isNotNull,
   isNull,
   ne,
+  type SQL,
   sql,
 } from 'drizzle-orm';
 
@@ -30,6 +32,7 @@ import { timesOfRow } from './rows';
 import {
   type ParticipationRow,
   participations,
+  series,
   type SessionRow,
   sessions,
 } from './tables';
@@ -96,6 +99,20 @@ function isTicked(session: SessionRow, attendee: Attendee): boolean {
   return joined && !session.startedAt && !session.rollCalled;
 }
 
+/** By series, or else by title, so that a spontaneous "HIIT" knows its people. */
+function isSameClass(db: Db, { studioId, seriesId, title }: SessionRow): SQL {
+  if (!seriesId) return eq(sessions.title, title);
+  const origin = db
+    .select({ id: series.originId })
+    .from(series)
+    .where(eq(series.id, seriesId));
+  const related = db
+    .select({ id: series.id })
+    .from(series)
+    .where(and(eq(series.studioId, studioId), eq(series.originId, origin)));
+  return inArray(sessions.seriesId, related);
+}
+
 export async function readRollCall(
   db: Db,
   session: SessionRow,
@@ -104,7 +121,6 @@ export async function readRollCall(
 ): Promise<RollCallRow[]> {
   const startsAt = session.startsAt.getTime();
   const since = new Date(startsAt - SESSION_LIMITS.recentDays * DAY_MS);
-  // By series, or else by title, so that a spontaneous "HIIT" knows its people.
   const earlier = db
     .select({
       membershipId: participations.membershipId,
@@ -116,9 +132,7 @@ export async function readRollCall(
       and(
         eq(sessions.studioId, session.studioId),
         between(sessions.startsAt, since, new Date(startsAt - 1)),
-        session.seriesId
-          ? eq(sessions.seriesId, session.seriesId)
-          : eq(sessions.title, session.title),
+        isSameClass(db, session),
         isNotNull(participations.creditedAt)
       )
     )

@@ -3,7 +3,7 @@ import { mayControl, type SessionTimes } from '@gym/core/sessions/lifecycle';
 import type { ClassTimer } from '@gym/core/sessions/timer';
 import { and, type Column, eq, inArray, type SQL, sql } from 'drizzle-orm';
 
-import { type Db, onlyRow, takeTurn } from '../db/database';
+import { type Db, onlyRow, prepared, takeTurn } from '../db/database';
 import type { MemberCaller } from '../http/access';
 import { studios } from '../studios/tables';
 import { type SessionRow, sessions } from './tables';
@@ -51,17 +51,32 @@ export function timerColumns({
   };
 }
 
+const isAskedFor = and(
+  eq(sessions.id, sql.placeholder('sessionId')),
+  eq(sessions.studioId, sql.placeholder('studioId'))
+);
+
+const selectSession = prepared((db) =>
+  db.select().from(sessions).where(isAskedFor).prepare('select_session')
+);
+
+const lockSession = prepared((db) =>
+  db
+    .select()
+    .from(sessions)
+    .where(isAskedFor)
+    .for('no key update')
+    .prepare('lock_session')
+);
+
 export async function findSession(
   db: Db,
   studioId: string,
   sessionId: string,
   { lock = false } = {}
 ): Promise<SessionRow> {
-  const query = db
-    .select()
-    .from(sessions)
-    .where(and(eq(sessions.id, sessionId), eq(sessions.studioId, studioId)));
-  const [row] = await (lock ? query.for('no key update') : query);
+  const query = lock ? lockSession(db) : selectSession(db);
+  const [row] = await query.execute({ studioId, sessionId });
   if (!row) throw new Refusal('not_found');
   return row;
 }

@@ -31,7 +31,7 @@ import {
   timesOfRow,
   writeSession,
 } from './rows';
-import { findOwnSeries, reviseSeries, stopSeries } from './series';
+import { findOwnSeries, reviseSeries, splitSeries, stopSeries } from './series';
 import { participations, type SessionRow, sessions } from './tables';
 
 export function addSession(
@@ -69,19 +69,23 @@ async function changeFollowing(
 ): Promise<void> {
   if (!row.seriesId || !row.seriesDay) return;
   const pattern = await findOwnSeries(tx, actor, row.seriesId);
-  const shift =
-    movedTo === undefined
-      ? { rule: {}, shiftDays: 0 }
-      : shiftedRule(pattern, pattern.timeZone, row.seriesDay, movedTo);
-  if (!shift || (movedTo !== undefined && movedTo < now)) {
+  const from = row.seriesDay;
+  if (movedTo === undefined)
+    return reviseSeries(tx, pattern, now, { fields }, { from });
+
+  const shift = shiftedRule(pattern, pattern.timeZone, from, movedTo);
+  if (!shift || movedTo < now) {
     throw new Refusal('invalid_input', 'the series cannot move to that day');
   }
-  const scope = {
-    from: row.seriesDay,
-    shiftDays: shift.shiftDays,
-    pivotId: row.id,
-  };
-  await reviseSeries(tx, pattern, now, { fields, rule: shift.rule }, scope);
+  const { rule, shiftDays } = shift;
+  const rest = await splitSeries(tx, pattern, rule.firstDate, now);
+  await reviseSeries(
+    tx,
+    rest,
+    now,
+    { fields, rule },
+    { from, shiftDays, pivotId: row.id }
+  );
 }
 
 export function changeSession(

@@ -10,7 +10,17 @@ import type {
   updateSeries,
 } from '@gym/core/sessions/timetableApi';
 import { addDays, type Day, dayOf } from '@gym/core/time/days';
-import { and, eq, gte, inArray, isNull, or, type SQL, sql } from 'drizzle-orm';
+import {
+  and,
+  eq,
+  gte,
+  inArray,
+  isNull,
+  lt,
+  or,
+  type SQL,
+  sql,
+} from 'drizzle-orm';
 
 import type { Context } from '../context';
 import type { Db } from '../db/database';
@@ -117,6 +127,7 @@ export function addSeries(
     const row = {
       ...(await newFields(tx, actor, input)),
       ...{ id, studioId, weekdays, localTime, firstDate, lastDate, timeZone },
+      originId: id,
       placedThrough: addDays(firstDate, -1),
     };
     await tx.insert(series).values(row);
@@ -140,11 +151,7 @@ export interface Revision {
   rule?: Partial<Recurrence & { timeZone: string }>;
 }
 
-/**
- * The series' row is only the pattern for sessions yet to be made, and earlier
- * ones keep their own copy. So "this and all that follow" needs no second
- * series, and its regulars and statistics stay in one piece.
- */
+/** Changes the pattern for sessions yet to be made, and the coming ones. */
 export async function reviseSeries(
   tx: Db,
   row: SeriesRow,
@@ -165,6 +172,35 @@ export async function reviseSeries(
       revised.localTime !== row.localTime || revised.timeZone !== row.timeZone;
     await placeAgain(tx, revised, now, { ...scope, retime });
   }
+}
+
+/**
+ * A series has one rule. So before another applies from `day` on, the sessions
+ * still to come before that day are left to the old series, and the rest go to
+ * a new one. Returns the series that now holds `day`.
+ */
+export async function splitSeries(
+  tx: Db,
+  row: SeriesRow,
+  day: Day,
+  now: number
+): Promise<SeriesRow> {
+  const today = dayOf(now, row.timeZone);
+  const earlier = and(comingFrom(row, today, now), lt(sessions.seriesDay, day));
+  if ((await tx.$count(sessions, earlier)) === 0) return row;
+
+  const rest = { ...row, id: randomUUID(), firstDate: day };
+  await tx.insert(series).values(rest);
+  await tx
+    .update(series)
+    .set({ lastDate: addDays(day, -1) })
+    .where(eq(series.id, row.id));
+  await tx
+    .update(sessions)
+    .set({ seriesId: rest.id })
+    .where(and(eq(sessions.seriesId, row.id), gte(sessions.seriesDay, day)));
+  await assertRoomForSeries(tx, row.studioId, today);
+  return rest;
 }
 
 export function changeSeries(

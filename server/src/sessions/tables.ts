@@ -42,6 +42,8 @@ export const series = pgTable(
   'series',
   {
     ...classColumns,
+    /** The first of the series that this one continues; its own id if none. */
+    originId: uuid().notNull(),
     weekdays: integer().array().notNull(),
     localTime: text().notNull(),
     firstDate: date().notNull(),
