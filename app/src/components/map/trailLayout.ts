@@ -1,4 +1,4 @@
-import type { PathInput } from '@gym/core/paths/schemas';
+import type { PathInput, StageInput } from '@gym/core/paths/schemas';
 import {
   buyableGate,
   type Climber,
@@ -14,6 +14,7 @@ export const EMBLEM_SIZE = 96;
 
 const STAGE_HEIGHT = 128;
 const PLAQUE_HEIGHT = 116;
+const PRICE_HEIGHT = 16;
 const GAP_BELOW_PLAQUE = 56;
 const GAP_ABOVE_EMBLEM = 24;
 
@@ -93,8 +94,16 @@ function stageFooting(number: number, input: TrailInput): Footing {
   return { side, centre, exit: centre, height, labelHeight };
 }
 
-function emblemFooting({ width, fontScale }: TrailInput): Footing {
-  const labelHeight = Math.round(PLAQUE_HEIGHT * fontScale);
+function emblemFooting(
+  gate: StageInput | undefined,
+  { width, fontScale }: TrailInput
+): Footing {
+  const prices = [gate?.unlockCostStars, gate?.unlockCostHearts].filter(
+    (price) => price != null
+  );
+  const labelHeight = Math.round(
+    (PLAQUE_HEIGHT + prices.length * PRICE_HEIGHT) * fontScale
+  );
   const x = width / 2;
   const y = EMBLEM_SIZE / 2;
   const bottom = EMBLEM_SIZE + labelHeight;
@@ -119,7 +128,7 @@ export function layOutTrail(input: TrailInput): TrailStop[] {
     const isStage = entry?.stage.kind === 'stage';
     const footing = isStage
       ? stageFooting(number, input)
-      : emblemFooting(input);
+      : emblemFooting(entry?.stage, input);
     return { entry, number, ...footing };
   });
 
