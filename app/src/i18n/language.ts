@@ -39,7 +39,6 @@ export async function applyLanguage(): Promise<void> {
   }
 }
 
-export function followLanguage(): Promise<void> {
+export function followLanguage(): void {
   useAccount.subscribe(() => void applyLanguage().catch(console.warn));
-  return applyLanguage();
 }

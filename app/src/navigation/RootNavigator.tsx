@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 
 import { useReducedMotion } from '../hooks/useReducedMotion';
 import { useT } from '../i18n/useT';
+import { SignInScreen } from '../screens/signIn/SignInScreen';
 import { openStudioOf, useAccount } from '../store/account';
 import { colors, motion } from '../theme';
 import { mayOpen } from './allowedScreens';
@@ -50,7 +51,7 @@ export function RootNavigator(): ReactElement {
         }}
       >
         {step ? (
-          <Stack.Screen name={step} component={lazyScreen(ENTRY_STEPS[step])} />
+          <Stack.Screen name={step} component={step === 'SignIn' ? SignInScreen : lazyScreen(ENTRY_STEPS[step])} />
         ) : (
           <Stack.Screen
             name="Tabs"

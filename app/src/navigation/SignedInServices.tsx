@@ -6,6 +6,7 @@ import {
 } from 'react';
 
 import { useOnline } from '../services/api/connection';
+import { loadSharedCode } from '../services/launch/sharedCode';
 
 const SERVICES = [
   () => import('../services/training/Background'),
@@ -19,7 +20,7 @@ export function SignedInServices(): ReactElement {
 
   // On the web their code may fail to arrive; a reconnect asks for it again.
   useEffect(() => {
-    Promise.all(SERVICES.map((load) => load())).then(
+    loadSharedCode().then(() => Promise.all(SERVICES.map((load) => load()))).then(
       setServices,
       console.error
     );

@@ -1,13 +1,8 @@
 import type { Account } from '../store/account';
 import type { ScreenEntry } from './types';
 
-/** What stands between opening the app and a studio's Home. */
+/** What stands between signing in and a studio's Home. */
 export const ENTRY_STEPS = {
-  SignIn: {
-    path: 'sign-in',
-    load: async () =>
-      (await import('../screens/signIn/SignInScreen')).SignInScreen,
-  },
   DisplayName: {
     path: 'name',
     load: async () =>
@@ -23,7 +18,7 @@ export const ENTRY_STEPS = {
 export function entryStepOf({
   user,
   memberships,
-}: Account): keyof typeof ENTRY_STEPS | null {
+}: Account): 'SignIn' | keyof typeof ENTRY_STEPS | null {
   if (!user) return 'SignIn';
   if (!user.displayName) return 'DisplayName';
   return memberships.length === 0 ? 'JoinStudio' : null;

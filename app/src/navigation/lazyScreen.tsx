@@ -9,6 +9,7 @@ import { ErrorBoundary } from '../components/layout/ErrorBoundary';
 import { Loadable } from '../components/layout/Loadable';
 import { Screen } from '../components/layout/Screen';
 import { Unreachable } from '../services/api/errors';
+import { loadSharedCode } from '../services/launch/sharedCode';
 import type { ScreenEntry } from './types';
 
 const made = new Map<ScreenEntry, ComponentType>();
@@ -23,7 +24,7 @@ function loadOnFirstUse({ load }: ScreenEntry): ComponentType {
 
     useEffect(() => {
       if (Shown || error) return;
-      load().then(
+      loadSharedCode().then(load).then(
         (screen) => setShown(() => (Loaded = screen)),
         (cause: unknown) => {
           console.error(cause);

@@ -8,7 +8,7 @@ import { ENTRY_STEPS } from './entrySteps';
 import { SCREENS } from './registry';
 import { isTab } from './tabs';
 
-const paths = Object.entries({ ...ENTRY_STEPS, ...SCREENS }).map(
+const paths = Object.entries({ SignIn: { path: 'sign-in' }, ...ENTRY_STEPS, ...SCREENS }).map(
   ([name, { path }]) => [name, path] as const
 );
 

@@ -1,5 +1,5 @@
 import { watchReducedMotion } from '../hooks/useReducedMotion';
-import { followLanguage } from '../i18n/language';
+import { applyLanguage, followLanguage } from '../i18n/language';
 import {
   dropRefusedToken,
   refreshAccount,
@@ -11,6 +11,17 @@ import { onReadsRefreshed, refreshReads } from './api/queryClient';
 import { restoreServerClock } from './api/serverClock';
 import { onForeground } from './foreground';
 import { prepareLaunch } from './launch/launch';
+
+const RETRY_MS = 1000;
+
+/** A storage or download error must not pass for being signed out. */
+async function untilItWorks(task: () => Promise<void>): Promise<void> {
+  await task().catch(async (error: unknown) => {
+    console.warn(error);
+    await new Promise((resume) => setTimeout(resume, RETRY_MS));
+    await untilItWorks(task);
+  });
+}
 
 function refreshAccountQuietly(): void {
   // The stored account serves until the next refresh gets through.
@@ -26,10 +37,9 @@ export async function startApp(): Promise<void> {
   onReadsRefreshed(refreshAccountQuietly);
 
   await Promise.all([
-    prepareLaunch(),
-    watchReducedMotion(),
-    restoreServerClock(),
-    restoreAccount().then(followLanguage),
+    Promise.allSettled([prepareLaunch(), watchReducedMotion(), restoreServerClock()]),
+    untilItWorks(restoreAccount).then(() => untilItWorks(applyLanguage)),
   ]);
+  followLanguage();
   refreshAccountQuietly();
 }

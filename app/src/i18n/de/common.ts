@@ -25,6 +25,8 @@ export const common: typeof english = {
   offline: 'Du bist offline',
   unreachable:
     'Keine Verbindung zum Server. Prüfe deinen Empfang und versuch es erneut.',
+  newRelease: 'Eine neue Version ist da.',
+  reload: 'Neu laden',
   loadFailed: 'Das wurde nicht geladen',
   crashed: {
     title: 'Etwas ist schiefgelaufen',

@@ -22,6 +22,8 @@ export const common = {
   optional: 'Optional',
   offline: 'You’re offline',
   unreachable: 'No connection to the server. Check your signal and try again.',
+  newRelease: 'A new version is ready.',
+  reload: 'Reload',
   loadFailed: 'This didn’t load',
   crashed: {
     title: 'Something went wrong',

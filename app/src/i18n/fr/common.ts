@@ -24,6 +24,8 @@ export const common: typeof english = {
   optional: 'Facultatif',
   offline: 'Tu es hors ligne',
   unreachable: 'Pas de connexion au serveur. Vérifie ton réseau et réessaie.',
+  newRelease: 'Une nouvelle version est prête.',
+  reload: 'Recharger',
   loadFailed: 'Chargement impossible',
   crashed: {
     title: 'Un problème est survenu',

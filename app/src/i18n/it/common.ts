@@ -24,6 +24,8 @@ export const common: typeof english = {
   optional: 'Facoltativo',
   offline: 'Sei offline',
   unreachable: 'Nessuna connessione al server. Controlla la rete e riprova.',
+  newRelease: 'È pronta una nuova versione.',
+  reload: 'Ricarica',
   loadFailed: 'Caricamento non riuscito',
   crashed: {
     title: 'Qualcosa è andato storto',

@@ -1,5 +1,7 @@
 import { requestCode, verifyCode } from '@gym/core/accounts/api';
+import type { SignedIn } from '@gym/core/accounts/schemas';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useRef } from 'react';
 
 import { currentLocale } from '../../../i18n/translate';
 import { call } from '../../../services/api/call';
@@ -12,13 +14,20 @@ export function useRequestCode(): UseMutationResult<undefined, Error, string> {
   });
 }
 
-export function useVerifyCode(): UseMutationResult<
-  void,
-  Error,
-  { email: string; code: string }
-> {
+interface Attempt {
+  email: string;
+  code: string;
+}
+
+export function useVerifyCode(): UseMutationResult<void, Error, Attempt> {
+  // A code works once: if the signal drops right after it, a retry must not send it again.
+  const accepted = useRef<Attempt & { reply: SignedIn }>(undefined);
   return useMutation({
-    mutationFn: async (body: { email: string; code: string }) =>
-      signIn(await call(verifyCode, { body })),
+    async mutationFn(body: Attempt) {
+      if (accepted.current?.email !== body.email || accepted.current.code !== body.code) {
+        accepted.current = { ...body, reply: await call(verifyCode, { body }) };
+      }
+      await signIn(accepted.current.reply);
+    },
   });
 }

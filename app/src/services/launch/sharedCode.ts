@@ -1,0 +1,4 @@
+/** On a phone, all code is in the one bundle. */
+export function loadSharedCode(): Promise<void> {
+  return Promise.resolve();
+}
