@@ -1,6 +1,12 @@
-const { AndroidConfig, withAndroidManifest, withEntitlementsPlist } = require('expo/config-plugins');
+/* eslint-disable @typescript-eslint/no-require-imports -- Expo loads plugins as CommonJS. */
+const {
+  AndroidConfig,
+  withAndroidManifest,
+  withEntitlementsPlist,
+} = require('expo/config-plugins');
 
-const { addMetaDataItemToMainApplication, getMainApplicationOrThrow } = AndroidConfig.Manifest;
+const { addMetaDataItemToMainApplication, getMainApplicationOrThrow } =
+  AndroidConfig.Manifest;
 
 /**
  * Reminders are local, but expo-notifications also prepares for push. Listed
@@ -9,7 +15,10 @@ const { addMetaDataItemToMainApplication, getMainApplicationOrThrow } = AndroidC
 module.exports = function withoutPush(config) {
   config = withAndroidManifest(config, (mod) => {
     const application = getMainApplicationOrThrow(mod.modResults);
-    for (const name of ['firebase_messaging_auto_init_enabled', 'firebase_analytics_collection_enabled']) {
+    for (const name of [
+      'firebase_messaging_auto_init_enabled',
+      'firebase_analytics_collection_enabled',
+    ]) {
       addMetaDataItemToMainApplication(application, name, 'false');
     }
     return mod;

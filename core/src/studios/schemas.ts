@@ -1,4 +1,3 @@
-import { IANAZone } from 'luxon';
 import * as z from 'zod';
 
 import { id, locale } from '../api/fields';
@@ -12,11 +11,21 @@ export function hasRole(held: Role, needed: Role): boolean {
   return ROLES.indexOf(held) >= ROLES.indexOf(needed);
 }
 
+// Not through luxon, which the app's first screen would then have to load.
+function isTimeZone(name: string): boolean {
+  try {
+    new Intl.DateTimeFormat('en', { timeZone: name });
+    return name !== '';
+  } catch {
+    return false;
+  }
+}
+
 export const timeZone = z
   .string()
   .trim()
   .max(64)
-  .refine((name) => IANAZone.isValidZone(name), 'unknown_time_zone');
+  .refine(isTimeZone, 'unknown_time_zone');
 
 /** As people type it: any case, with spaces or a dash. */
 export const typedStudioCode = z

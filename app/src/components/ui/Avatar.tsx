@@ -10,7 +10,10 @@ interface Props {
 }
 
 function initialsOf(name: string): string {
-  const words = name.trim().split(/\s+/).slice(0, 2);
+  const words = name
+    .split(/\s+/)
+    .filter((word) => /^[\p{L}\p{N}]/u.test(word))
+    .slice(0, 2);
   return words
     .map(([first]) => first)
     .join('')
