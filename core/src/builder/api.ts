@@ -52,5 +52,5 @@ export const getPathReach = endpoint({
   access: 'admin',
   summary: 'How many people reached and finished each stage and gate',
   params: pathParams,
-  reply: z.object({ entries: z.array(entryReach) }),
+  reply: z.object({ title: z.string(), entries: z.array(entryReach) }),
 });

@@ -1,7 +1,12 @@
 /** Edits to a path. Each returns a new value and shares what it did not change. */
 import { LIMITS } from '../api/limits';
 import { movementKey } from '../paths/movements';
-import type { ExerciseInput, PathInput, StageInput } from '../paths/schemas';
+import {
+  type ExerciseInput,
+  type PathInput,
+  pathInput,
+  type StageInput,
+} from '../paths/schemas';
 import { timingOf } from './timings';
 
 export const PROPOSED_GATE_STARS = 3;
@@ -67,6 +72,23 @@ export function withRenamedMovement(
       ? { ...exercise, name: to }
       : exercise
   );
+}
+
+/** Follows renamings made on another device, which the saved path shows. */
+export function withNamesOf(path: PathInput, saved: PathInput): PathInput {
+  const exercises = saved.stages.flatMap((stage) => stage.exercises);
+  const names = new Map(exercises.map(({ id, name }) => [id, name]));
+  return withExercises(path, (exercise) => ({
+    ...exercise,
+    name: names.get(exercise.id) ?? exercise.name,
+  }));
+}
+
+/** Whether saving `draft` would give `saved`, apart from the revision. */
+export function isSavedAs(draft: PathInput, saved: PathInput): boolean {
+  const content = (path: PathInput): string =>
+    JSON.stringify(pathInput.safeParse({ ...draftOf(path), revision: 0 }).data);
+  return content(draft) === content(saved);
 }
 
 export function copyOfEntry(

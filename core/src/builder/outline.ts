@@ -1,4 +1,8 @@
-import type { StageInput } from '../paths/schemas';
+import {
+  type ExerciseInput,
+  exerciseInput,
+  type StageInput,
+} from '../paths/schemas';
 import type { RewardConfig } from '../rewards/config';
 import { levelOf } from '../rewards/levels';
 import { playThrough } from '../rewards/playThrough';
@@ -34,6 +38,20 @@ export function stageXp(entry: StageInput, config: RewardConfig): number {
   ).standing.xp;
 }
 
+const knownMinutes = new WeakMap<ExerciseInput[], number>();
+
+/** A draft holds whatever was typed; only what is valid can be timed or played. */
+export function playable(exercises: ExerciseInput[]): ExerciseInput[] {
+  return exercises.filter((each) => exerciseInput.safeParse(each).success);
+}
+
+function minutesOf(exercises: ExerciseInput[]): number {
+  const minutes =
+    knownMinutes.get(exercises) ?? stageMinutes(playable(exercises));
+  knownMinutes.set(exercises, minutes);
+  return minutes;
+}
+
 export function outlineOf(
   entries: StageInput[],
   config: RewardConfig
@@ -50,7 +68,7 @@ export function outlineOf(
     const xpBefore = xpSoFar;
     xpSoFar += xp;
     numbers[entry.kind] += 1;
-    const minutes = stageMinutes(entry.exercises);
+    const minutes = minutesOf(entry.exercises);
     return { entry, number: numbers[entry.kind], minutes, xp, xpBefore };
   });
 }

@@ -7,7 +7,7 @@ export type ExerciseTiming = Pick<
 
 export function timed(
   sets: number,
-  workSec: number,
+  workSec: number | null,
   restSec: number | null
 ): ExerciseTiming {
   return { mode: 'timed', sets, workSec, restSec, reps: null };
@@ -15,7 +15,7 @@ export function timed(
 
 export function counted(
   sets: number,
-  reps: number,
+  reps: number | null,
   restSec: number | null
 ): ExerciseTiming {
   return { mode: 'reps', sets, workSec: null, restSec, reps };
@@ -31,8 +31,21 @@ export const TIMING_PRESETS = {
 export function timingOf(exercise: ExerciseTiming): ExerciseTiming {
   const { mode, sets, restSec = null, workSec = null, reps = null } = exercise;
   return mode === 'timed'
-    ? { mode, sets, workSec, restSec, reps: null }
-    : { mode, sets, workSec: null, restSec, reps };
+    ? timed(sets, workSec, restSec)
+    : counted(sets, reps, restSec);
+}
+
+export function withMode(
+  timing: ExerciseTiming,
+  mode: ExerciseTiming['mode']
+): ExerciseTiming {
+  const { workSec, reps } = timing;
+  return timingOf({
+    ...timing,
+    mode,
+    workSec: workSec ?? 30,
+    reps: reps ?? 10,
+  });
 }
 
 /** What an exercise starts with when it is added in one tap. */

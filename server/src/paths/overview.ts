@@ -92,8 +92,8 @@ export async function readReach(
   db: Db,
   studioId: string,
   pathId: string
-): Promise<EntryReach[]> {
-  const { stages } = await readPath(db, studioId, pathId);
+): Promise<{ title: string; entries: EntryReach[] }> {
+  const path = await readPath(db, studioId, pathId);
   const rows = await db
     .select({
       id: sql<string>`entry.key`,
@@ -108,7 +108,7 @@ export async function readReach(
     .where(eq(pathProgress.pathId, pathId))
     .groupBy(sql`entry.key`);
   const counts = new Map(rows.map((row) => [row.id, row]));
-  return stages.map(({ id, kind, title }) => ({
+  const entries = path.stages.map(({ id, kind, title }) => ({
     id,
     kind,
     title,
@@ -116,6 +116,7 @@ export async function readReach(
     finished: 0,
     ...counts.get(id),
   }));
+  return { title: path.title, entries };
 }
 
 /** Ids of paths deleted meanwhile are ignored, so two admins cannot block each other. */

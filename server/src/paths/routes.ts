@@ -25,9 +25,9 @@ export function registerPaths(app: FastifyInstance, ctx: Context): void {
   route(app, getPath, async ({ params }) => ({
     path: await readPath(ctx.db, params.studioId, params.pathId),
   }));
-  route(app, getPathReach, async ({ params }) => ({
-    entries: await readReach(ctx.db, params.studioId, params.pathId),
-  }));
+  route(app, getPathReach, ({ params }) =>
+    readReach(ctx.db, params.studioId, params.pathId)
+  );
   route(app, orderPaths, ({ params, body }) =>
     putPathsInOrder(ctx.db, params.studioId, body.pathIds)
   );
