@@ -1,4 +1,4 @@
-import { READY_MS, spansOf, type Timing } from './timer';
+import { type Reading, spansOf, type TimerOptions, type Timing } from './timer';
 
 const SEC_PER_REP = 3;
 const USUAL_REPS = 10;
@@ -8,25 +8,38 @@ export function needsGetReady(timing: Timing, previous?: Timing): boolean {
   return timing.mode === 'timed' && !previous?.restSec;
 }
 
-/** Exact for timed sets; rep sets are reckoned at a steady pace. */
-export function exerciseSeconds(timing: Timing, restAfter = false): number {
-  const workSec =
-    timing.mode === 'reps'
-      ? (timing.reps ?? USUAL_REPS) * SEC_PER_REP
-      : (timing.workSec ?? 0);
-  const spans = spansOf({ ...timing, mode: 'timed', workSec }, { restAfter });
-  const endMs = spans.at(-1)?.startMs ?? 0;
-  // A draft may still lack its work time.
-  return endMs === Infinity ? 0 : endMs / 1000;
+/** Timed sets stay as they are; rep sets are reckoned at a steady pace. */
+function paced(timing: Timing): Timing {
+  if (timing.mode === 'timed') return timing;
+  const workSec = (timing.reps ?? USUAL_REPS) * SEC_PER_REP;
+  return { ...timing, mode: 'timed', workSec };
 }
 
-/** How long the player takes over these exercises. */
-export function stageSeconds(exercises: Timing[]): number {
+/** With a reading, only what is left from there. */
+export function exerciseSeconds(
+  timing: Timing,
+  options?: TimerOptions,
+  { index, spentMs }: Pick<Reading, 'index' | 'spentMs'> = {
+    index: 0,
+    spentMs: 0,
+  }
+): number {
+  const spans = spansOf(paced(timing), options).slice(index, -1);
+  const totalMs = spans.reduce((sum, { lengthMs }) => sum + lengthMs, 0);
+  // A draft may still lack its work time.
+  if (totalMs === Infinity) return 0;
+  return (totalMs - Math.min(spentMs, spans[0]?.lengthMs ?? 0)) / 1000;
+}
+
+/** How long the player takes over these exercises, when they follow `before`. */
+export function stageSeconds(exercises: Timing[], before?: Timing): number {
   return exercises.reduce(
     (sum, timing, index) =>
       sum +
-      (needsGetReady(timing, exercises[index - 1]) ? READY_MS / 1000 : 0) +
-      exerciseSeconds(timing, index < exercises.length - 1),
+      exerciseSeconds(timing, {
+        getReady: needsGetReady(timing, exercises[index - 1] ?? before),
+        restAfter: index < exercises.length - 1,
+      }),
     0
   );
 }

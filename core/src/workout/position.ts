@@ -6,7 +6,7 @@
  *   the member is there to see it.
  */
 import { FRESH_MS } from './cues';
-import { needsGetReady } from './estimate';
+import { exerciseSeconds, needsGetReady, stageSeconds } from './estimate';
 import {
   type Reading,
   readTimer,
@@ -50,6 +50,17 @@ export function beginAt(
 export function readPosition(position: Position, now: number): Reading {
   const elapsedMs = (position.pausedAt ?? now) - position.startedAt;
   return readTimer(position.exercise, elapsedMs, position);
+}
+
+/** Until the stage ends, if `later` follow. */
+export function secondsToGo(
+  position: Position,
+  later: Timing[],
+  now: number
+): number {
+  const { exercise } = position;
+  const left = exerciseSeconds(exercise, position, readPosition(position, now));
+  return Math.ceil(left) + stageSeconds(later, exercise);
 }
 
 export function pause(position: Position, now: number): Position {

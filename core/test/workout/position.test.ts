@@ -10,6 +10,7 @@ import {
   readPosition,
   repeatSet,
   resume,
+  secondsToGo,
 } from '@gym/core/workout/position';
 import { describe, expect, it } from 'vitest';
 
@@ -40,6 +41,7 @@ describe('a position in a stage', () => {
     expect(finishedAt).toEqual([75, 145, 220]);
     expect(stageSeconds(stage)).toBe(220);
     expect(stageMinutes(stage)).toBe(4);
+    expect(secondsToGo(beginAt(stage, 0)!, stage.slice(1), 42_300)).toBe(178);
   });
 
   it('catches up to the end of the current exercise and no further', () => {

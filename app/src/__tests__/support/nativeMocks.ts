@@ -99,6 +99,7 @@ jest.mock('expo-notifications', () => {
     setNotificationChannelAsync: jest.fn(async () => null),
     scheduleNotificationAsync: jest.fn(async ({ identifier }) => identifier),
     cancelScheduledNotificationAsync: jest.fn(async () => {}),
+    dismissNotificationAsync: jest.fn(async () => {}),
     getAllScheduledNotificationsAsync: jest.fn(async () => []),
     addNotificationResponseReceivedListener: jest.fn(() => ({
       remove: jest.fn(),

@@ -7,6 +7,7 @@ import { useT } from '../../i18n/useT';
 import { colors } from '../../theme';
 import { Text } from '../ui/Text';
 import { phaseColor } from './phaseLook';
+import { SetPills } from './SetPills';
 import { TimerArc } from './TimerArc';
 
 interface Props {
@@ -40,8 +41,18 @@ export function TimerFace(props: Props): ReactElement {
   const color = phaseColor(phase, paused);
   const digits = digitsOf(props);
   const untimed = phase === 'work' && secondsLeft === null;
+  const word = t(`player.phase.${paused ? 'paused' : phase}`);
+  const { sets } = exercise;
+  // A rest looks ahead to its next set.
+  const currentSet = phase === 'rest' || phase === 'done' ? set + 1 : set;
+  const countsSets = sets > 1 && !(untimed && selfPaced);
   const footnote = [
-    !(untimed && selfPaced) && t('player.setOf', { set, sets: exercise.sets }),
+    countsSets &&
+      currentSet <= sets &&
+      t(phase === 'rest' ? 'player.nextSet' : 'player.setOf', {
+        set: currentSet,
+        sets,
+      }),
     untimed && exercise.reps && formatDuration(spentMs / 1000),
   ];
 
@@ -56,18 +67,18 @@ export function TimerFace(props: Props): ReactElement {
         variant="display"
         color={color}
         allowFontScaling={false}
-        style={[styles.word, sized(size * 0.085)]}
+        style={[styles.word, sized(size * Math.min(0.085, 0.7 / word.length))]}
       >
-        {t(`player.phase.${paused ? 'paused' : phase}`)}
+        {word}
       </Text>
-      <View style={[styles.digits, { height: size * 0.52 }]}>
+      <View style={[styles.digits, { height: size * 0.5 }]}>
         <Text
           variant="display"
           color={paused ? 'textSecondary' : 'text'}
           allowFontScaling={false}
           style={[
             styles.whole,
-            sized(size * Math.min(0.5, 1.2 / digits.length)),
+            sized(size * Math.min(0.5, 1.1 / digits.length)),
           ]}
         >
           {digits}
@@ -79,8 +90,16 @@ export function TimerFace(props: Props): ReactElement {
         allowFontScaling={false}
         style={sized(Math.max(12, size * 0.056))}
       >
-        {footnote.filter(Boolean).join(' · ')}
+        {footnote.filter(Boolean).join(' · ') || ' '}
       </Text>
+      {countsSets && (
+        <SetPills
+          sets={sets}
+          current={currentSet}
+          color={colors[color]}
+          faceSize={size}
+        />
+      )}
     </View>
   );
 }

@@ -9,6 +9,8 @@ export const player: typeof english = {
     paused: 'Angehalten',
   },
   setOf: 'Satz %{set} von %{sets}',
+  nextSet: 'Gleich: Satz %{set} von %{sets}',
+  toGo: 'Noch %{time}',
   sets: {
     one: '%{count} Satz',
     other: '%{count} Sätze',
@@ -108,7 +110,7 @@ export const player: typeof english = {
   cues: {
     title: 'Ton und Vibration',
     beeps: 'Signaltöne',
-    beepsHint: '3-2-1 und jeder Wechsel, über deiner Musik',
+    beepsHint: '3, 2, 1 und jeder Wechsel, über deiner Musik',
     voice: 'Ansagen',
     voiceHint: 'Nennt Sätze und die nächste Übung',
     haptics: 'Vibration',

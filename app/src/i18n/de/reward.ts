@@ -42,6 +42,6 @@ export const reward: typeof english = {
     badge: 'Neues Abzeichen',
     badgeKept: 'Es bleibt für immer in deinem Profil.',
     best: 'Neuer Rekord',
-    bestBefore: '%{name} · bisher: %{value}',
+    bestBefore: '%{name}\nBisher: %{value}',
   },
 };

@@ -7,6 +7,8 @@ export const player = {
     paused: 'Paused',
   },
   setOf: 'Set %{set} of %{sets}',
+  nextSet: 'Next: set %{set} of %{sets}',
+  toGo: '%{time} to go',
   sets: {
     one: '%{count} set',
     other: '%{count} sets',
@@ -103,7 +105,7 @@ export const player = {
   cues: {
     title: 'Sound and vibration',
     beeps: 'Beeps',
-    beepsHint: '3-2-1 and each change, over your music',
+    beepsHint: '3, 2, 1 and each change, over your music',
     voice: 'Voice',
     voiceHint: 'Calls out sets and the next exercise',
     haptics: 'Vibration',

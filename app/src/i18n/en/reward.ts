@@ -40,6 +40,6 @@ export const reward = {
     badge: 'New badge',
     badgeKept: 'It’s in your profile for good.',
     best: 'New personal best',
-    bestBefore: '%{name} · before: %{value}',
+    bestBefore: '%{name}\nBefore: %{value}',
   },
 };

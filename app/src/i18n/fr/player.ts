@@ -2,13 +2,15 @@ import type { player as english } from '../en/player';
 
 export const player: typeof english = {
   phase: {
-    ready: 'Prépare-toi',
+    ready: 'En place',
     work: 'Effort',
     rest: 'Repos',
     done: 'Terminé',
     paused: 'En pause',
   },
   setOf: 'Série %{set} sur %{sets}',
+  nextSet: 'Puis série %{set} sur %{sets}',
+  toGo: 'Encore %{time}',
   sets: {
     one: '%{count} série',
     other: '%{count} séries',
@@ -108,7 +110,7 @@ export const player: typeof english = {
   cues: {
     title: 'Son et vibration',
     beeps: 'Bips',
-    beepsHint: '3-2-1 et chaque changement, par-dessus ta musique',
+    beepsHint: '3, 2, 1 et chaque changement, par-dessus ta musique',
     voice: 'Voix',
     voiceHint: 'Annonce les séries et l’exercice suivant',
     haptics: 'Vibration',

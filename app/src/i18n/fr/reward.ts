@@ -42,6 +42,6 @@ export const reward: typeof english = {
     badge: 'Nouveau badge',
     badgeKept: 'Il reste dans ton profil pour toujours.',
     best: 'Nouveau record personnel',
-    bestBefore: '%{name} · avant : %{value}',
+    bestBefore: '%{name}\nAvant : %{value}',
   },
 };

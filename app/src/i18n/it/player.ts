@@ -9,6 +9,8 @@ export const player: typeof english = {
     paused: 'In pausa',
   },
   setOf: 'Serie %{set} di %{sets}',
+  nextSet: 'Poi: serie %{set} di %{sets}',
+  toGo: 'Ancora %{time}',
   sets: {
     one: '%{count} serie',
     other: '%{count} serie',
@@ -106,7 +108,7 @@ export const player: typeof english = {
   cues: {
     title: 'Suoni e vibrazione',
     beeps: 'Segnali acustici',
-    beepsHint: '3-2-1 e ogni cambio, sopra la tua musica',
+    beepsHint: '3, 2, 1 e ogni cambio, sopra la tua musica',
     voice: 'Voce',
     voiceHint: 'Annuncia le serie e il prossimo esercizio',
     haptics: 'Vibrazione',

@@ -42,6 +42,6 @@ export const reward: typeof english = {
     badge: 'Nuovo distintivo',
     badgeKept: 'Resta per sempre nel tuo profilo.',
     best: 'Nuovo record personale',
-    bestBefore: '%{name} · prima: %{value}',
+    bestBefore: '%{name}\nPrima: %{value}',
   },
 };

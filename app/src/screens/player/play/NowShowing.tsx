@@ -1,18 +1,20 @@
 import type { Exercise } from '@gym/core/paths/schemas';
 import type { Reading } from '@gym/core/workout/timer';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Column } from '../../../components/layout/Column';
 import { Row } from '../../../components/layout/Row';
 import { Text } from '../../../components/ui/Text';
 import { LoopingVideo } from '../../../components/workout/LoopingVideo';
 import { prescriptionOf } from '../../../components/workout/prescriptionOf';
+import { useDebounced } from '../../../hooks/useDebounced';
 import { useT } from '../../../i18n/useT';
 import { useVideoUri } from '../../../services/videos/useVideoUri';
 import { radius } from '../../../theme';
 
 const TEXT_SCALE = 1.3;
+const VIDEO_GRACE_MS = 800;
 
 interface Props {
   exercise: Exercise;
@@ -33,6 +35,7 @@ export function NowShowing({
   const shown =
     resting && next && reading.finishedMs !== null ? next : exercise;
   const uri = useVideoUri(shown.videoKey);
+  const justChanged = useDebounced(shown.id, VIDEO_GRACE_MS) !== shown.id;
   const outlook = next
     ? t('player.then', { name: next.name })
     : t('player.lastExercise');
@@ -69,14 +72,34 @@ export function NowShowing({
     </Column>
   );
 
+  // The frame waits a moment for the next file, so that the timer does not jump.
+  const frame = roomy ? styles.video : styles.thumbnail;
+  const video =
+    !uri && shown.videoKey && justChanged ? (
+      <View style={frame} />
+    ) : (
+      <LoopingVideo uri={uri} style={frame} />
+    );
+
   return roomy ? (
     <Column gap="ms">
-      <LoopingVideo uri={uri} style={styles.video} />
+      {video}
       {words}
+      {!shown.videoKey && shown.instructions ? (
+        <Text
+          variant="small"
+          color="textSecondary"
+          center
+          numberOfLines={4}
+          maxFontSizeMultiplier={TEXT_SCALE}
+        >
+          {shown.instructions}
+        </Text>
+      ) : null}
     </Column>
   ) : (
     <Row gap="ms">
-      <LoopingVideo uri={uri} style={styles.thumbnail} />
+      {video}
       {words}
     </Row>
   );
@@ -84,6 +107,11 @@ export function NowShowing({
 
 const styles = StyleSheet.create({
   words: { flex: 1 },
-  video: { width: '100%', aspectRatio: 2, maxHeight: 220 },
-  thumbnail: { width: '36%', aspectRatio: 3 / 2, borderRadius: radius.row },
+  video: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: 380,
+    aspectRatio: 16 / 9,
+  },
+  thumbnail: { width: '40%', aspectRatio: 16 / 9, borderRadius: radius.row },
 });

@@ -35,11 +35,8 @@ interface Props {
 export function Player(props: Props): ReactElement {
   const { play, position, exercise, value, onOpenValues, failure, isPreview } =
     props;
-  const { reading, paused, settling, doneIds, next, sentence } = usePlayer(
-    play,
-    position,
-    exercise
-  );
+  const { reading, paused, settling, doneIds, next, sentence, timeToGo } =
+    usePlayer(play, position, exercise);
   const { width, height, fontScale } = useWindowDimensions();
   const { top, bottom, left, right } = useSafeAreaInsets();
   const insets = useListInsets();
@@ -56,7 +53,12 @@ export function Player(props: Props): ReactElement {
   const hands = (
     <Column gap={roomy ? 'md' : 'sm'}>
       {failure || (
-        <ValueStrip key={exercise.id} entry={value} onOpen={onOpenValues} />
+        <ValueStrip
+          key={exercise.id}
+          entry={value}
+          about={reading.finishedMs === null ? undefined : exercise.name}
+          onOpen={onOpenValues}
+        />
       )}
       <Controls {...{ reading, paused, settling }} onTap={play.move} />
     </Column>
@@ -73,7 +75,7 @@ export function Player(props: Props): ReactElement {
       <View style={[styles.column, sideBySide && styles.wide]}>
         <PlayerBar
           exercises={play.exercises}
-          {...{ exercise, reading, doneIds, isPreview, onOpenValues }}
+          {...{ exercise, reading, doneIds, timeToGo, isPreview, onOpenValues }}
         />
         {sideBySide ? (
           <View style={[styles.body, styles.row, insets]}>

@@ -17,6 +17,7 @@ interface Props {
   exercise: Exercise;
   reading: Reading;
   doneIds: string[];
+  timeToGo: string;
   isPreview: boolean;
   onOpenValues: () => void;
 }
@@ -26,6 +27,7 @@ export function PlayerBar({
   exercise,
   reading,
   doneIds,
+  timeToGo,
   isPreview,
   onOpenValues,
 }: Props): ReactElement {
@@ -39,6 +41,7 @@ export function PlayerBar({
       : id === exercise.id
         ? setsDone / exercise.sets
         : 0;
+  const toGo = t('player.toGo', { time: timeToGo });
   const place = t('player.exerciseOf', {
     number: exercises.indexOf(exercise) + 1,
     count: exercises.length,
@@ -52,14 +55,19 @@ export function PlayerBar({
           label={t('player.leave.label')}
           onPress={nav.back}
         />
-        <Text
-          variant="label"
-          numberOfLines={2}
-          maxFontSizeMultiplier={1.3}
-          style={styles.place}
-        >
-          {isPreview ? `${t('player.preview.short')} · ${place}` : place}
-        </Text>
+        <View style={styles.place}>
+          <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+            {place}
+          </Text>
+          <Text
+            variant="caption"
+            color="textSecondary"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.3}
+          >
+            {isPreview ? `${t('player.preview.short')} · ${toGo}` : toGo}
+          </Text>
+        </View>
         <IconButton
           icon="create-outline"
           label={t('player.value.open')}

@@ -1,11 +1,18 @@
 import type { Exercise } from '@gym/core/paths/schemas';
-import { pause, type Position, readPosition } from '@gym/core/workout/position';
+import { formatDuration } from '@gym/core/workout/duration';
+import {
+  pause,
+  type Position,
+  readPosition,
+  secondsToGo,
+} from '@gym/core/workout/position';
 import { msUntilChange, type Reading } from '@gym/core/workout/timer';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
 import { useCues } from '../../../components/workout/useCues';
 import { useWakeAt } from '../../../components/workout/useWakeAt';
+import { t } from '../../../i18n/translate';
 import { useScreenOn } from '../../../services/cues/useScreenOn';
 import type { Play } from './createPlay';
 import { useBackgroundAlerts } from './useBackgroundAlerts';
@@ -20,6 +27,7 @@ interface PlayerView {
   doneIds: string[];
   next?: Exercise;
   sentence: string;
+  timeToGo: string;
 }
 
 /** Keeps the timer moving, heard and lit for as long as the player shows. */
@@ -32,9 +40,14 @@ export function usePlayer(
   const reading = readPosition(position, now);
   const paused = position.pausedAt !== null;
   const settling = !paused && reading.spentMs < SETTLE_MS;
-  const next = play.exercises.find(
+  const later = play.exercises.filter(
     ({ id }) => id !== exercise.id && !doneIds.includes(id)
   );
+  const [next] = later;
+  const seconds = secondsToGo(position, later, now);
+  const timeToGo = [exercise, ...later].every(({ mode }) => mode === 'timed')
+    ? formatDuration(seconds)
+    : t('player.overview.about', { count: Math.ceil(seconds / 60) });
 
   const waitMs = Math.min(
     msUntilChange(reading),
@@ -46,5 +59,5 @@ export function usePlayer(
   useBackgroundAlerts(position, exercise, next);
   const sentence = useCues(reading, { exercise, next, paused });
 
-  return { reading, paused, settling, doneIds, next, sentence };
+  return { reading, paused, settling, doneIds, next, sentence, timeToGo };
 }

@@ -12,6 +12,7 @@ import { Chip } from '../../../components/ui/Chip';
 import { IconButton } from '../../../components/ui/IconButton';
 import { PillSelector } from '../../../components/ui/PillSelector';
 import { Text } from '../../../components/ui/Text';
+import { showToast } from '../../../components/ui/toast';
 import { measureText } from '../../../components/workout/measureText';
 import { useT } from '../../../i18n/useT';
 import { typography } from '../../../theme';
@@ -44,7 +45,7 @@ export function ValueSheet({
   const entry = values(exercise);
   const { value, unit, held, problem, status } = entry;
   const save = (): void => {
-    entry.confirm();
+    if (entry.confirm()) showToast(t('player.value.newBest'));
     if (!problem) onClose();
   };
 

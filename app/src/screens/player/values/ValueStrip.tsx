@@ -22,10 +22,12 @@ const LOOKS = {
 
 interface Props {
   entry: ValueEntry;
+  /** The exercise's name, for when the screen already shows the next one. */
+  about?: string;
   onOpen: () => void;
 }
 
-export function ValueStrip({ entry, onOpen }: Props): ReactElement {
+export function ValueStrip({ entry, about, onOpen }: Props): ReactElement {
   const t = useT();
   const { value, unit, held, status, problem } = entry;
   if (entry.unitIsGuessed) {
@@ -46,6 +48,9 @@ export function ValueStrip({ entry, onOpen }: Props): ReactElement {
   const hint = held
     ? t('player.value.best', { value: measureText(held) })
     : t('common.optional');
+  const offer = shown
+    ? t('player.value.logThis', { value: shown })
+    : t('player.value.add');
 
   return (
     <Row
@@ -66,21 +71,17 @@ export function ValueStrip({ entry, onOpen }: Props): ReactElement {
           color={isOpen ? 'textSecondary' : color}
           aria-live="polite"
           center
-          numberOfLines={2}
+          numberOfLines={isOpen && about ? 1 : 2}
           maxFontSizeMultiplier={1.2}
         >
-          {isOpen ? hint : t(`player.value.${status}`)}
+          {isOpen ? (about ?? hint) : t(`player.value.${status}`)}
         </Text>
       </Touchable>
       <StepButton entry={entry} direction={1} />
       <View>
         {status === 'newBest' && <Sparks reach={110} />}
         <Touchable
-          label={
-            isOpen
-              ? t('player.value.logThis', { value: shown ?? '' })
-              : t('player.value.logged')
-          }
+          label={isOpen ? offer : t('player.value.logged')}
           onPress={shown ? entry.confirm : onOpen}
           style={[
             styles.confirm,

@@ -28,7 +28,8 @@ export interface ValueEntry extends Draft {
   status: 'notLogged' | 'logged' | 'firstBest' | 'newBest';
   change: (draft: Partial<Draft>) => void;
   step: (direction: 1 | -1) => void;
-  confirm: () => void;
+  /** True if that made a new best. */
+  confirm: () => boolean;
 }
 
 /** Once an exercise is recorded, the member's bests include its own value. */
@@ -90,12 +91,13 @@ export function useValues(
     const change = (changed: Partial<Draft>): void =>
       setDrafts((all) => ({ ...all, [id]: { ...all[id], ...changed } }));
 
-    function confirm(): void {
-      if (problem || isLogged || (value === null && !logged)) return;
+    function confirm(): boolean {
+      if (problem || isLogged || (value === null && !logged)) return false;
       play.confirmValue(id, value === null ? null : { value, unit });
-      if (value !== null && standingOf(value, held) === 'newBest')
-        signal('done');
+      const isNewBest = value !== null && standingOf(value, held) === 'newBest';
+      if (isNewBest) signal('done');
       else pulse('count');
+      return isNewBest;
     }
 
     return {

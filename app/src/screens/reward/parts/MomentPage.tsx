@@ -2,6 +2,7 @@ import { levelProgress } from '@gym/core/rewards/levels';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { BadgeIcon } from '../../../components/badges/BadgeIcon';
 import { Column } from '../../../components/layout/Column';
 import { FadeIn } from '../../../components/ui/FadeIn';
 import { Icon } from '../../../components/ui/Icon';
@@ -38,7 +39,7 @@ function lookOf(moment: Moment): Look {
     case 'badge':
       return {
         color: 'accentText',
-        symbol: <Icon name="ribbon" color="accentText" size={SYMBOL} />,
+        symbol: <BadgeIcon icon={moment.badge.icon} size={SYMBOL} />,
         name: moment.badge.name,
         detail: t('reward.moments.badgeKept'),
       };

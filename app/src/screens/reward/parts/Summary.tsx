@@ -12,6 +12,7 @@ import { Icon } from '../../../components/ui/Icon';
 import { type Stat, StatRow } from '../../../components/ui/StatRow';
 import { Text } from '../../../components/ui/Text';
 import { Announcer } from '../../../components/workout/Announcer';
+import { Sparks } from '../../../components/workout/Sparks';
 import { formatNumber } from '../../../i18n/format';
 import { useT } from '../../../i18n/useT';
 import { space } from '../../../theme';
@@ -67,6 +68,7 @@ export function Summary({ celebration, waiting }: Props): ReactElement {
         </Emblem>
       )}
       <Column gap="xs">
+        {!roomy && <Sparks reach={140} />}
         <Text variant="title" role="heading" center>
           {headline}
         </Text>
