@@ -271,7 +271,7 @@ describe('the socket', () => {
   it('closes at sign-out', async () => {
     const gym = await liveClass();
     await server.api(gym.trainer, revokeToken);
-    gym.panel.send({ type: 'timer.start', sessionId: gym.sessionId });
+    expect((await gym.panel.next('error')).code).toBe('unauthenticated');
     expect(await gym.panel.closed).toBe(4401);
   });
 
