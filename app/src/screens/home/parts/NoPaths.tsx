@@ -18,7 +18,7 @@ export function NoPaths(): ReactElement {
         isAdmin
           ? {
               label: t('home.empty.build'),
-              onPress: () => nav.go('StudioAdmin'),
+              onPress: () => nav.go('StarterPaths'),
             }
           : {
               label: t('home.empty.classes'),
