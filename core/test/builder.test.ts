@@ -6,7 +6,9 @@ import { LOCALES } from '../src/api/fields';
 import {
   copyOfPath,
   draftOf,
+  isSavedAs,
   moved,
+  withNamesOf,
   withRenamedMovement,
 } from '../src/builder/draft';
 import { outlineOf, proposedGate } from '../src/builder/outline';
@@ -22,7 +24,7 @@ import { movementKey } from '../src/paths/movements';
 import { partIdsOf, pathInput } from '../src/paths/schemas';
 import { DEFAULT_REWARD_CONFIG } from '../src/rewards/config';
 import { levelOf } from '../src/rewards/levels';
-import { anExercise, aGate, aPath, aStage } from './support/paths';
+import { aGate, anExercise, aPath, aStage } from './support/paths';
 
 describe('starter paths', () => {
   test.each(LOCALES)('can be published as they are in %s', (locale) => {
@@ -91,6 +93,18 @@ describe('a draft', () => {
     ]);
   });
 
+  test('takes the names of the saved path, and knows when it is that path', () => {
+    const draft = aPath([aStage()], { title: ' Legs ' });
+    const saved = {
+      ...withRenamedMovement(draft, 'Squat', 'Air squat'),
+      title: 'Legs',
+      revision: 1,
+    };
+
+    expect(isSavedAs(draft, saved)).toBe(false);
+    expect(isSavedAs(withNamesOf(draft, saved), saved)).toBe(true);
+  });
+
   test('moves an entry, and stops at both ends', () => {
     const order = (from: number, to: number) =>
       moved([...'abc'], from, to).join('');
@@ -101,6 +115,17 @@ describe('a draft', () => {
       'acb',
     ]);
   });
+});
+
+test('the outline leaves a mistyped exercise out of the length', () => {
+  const exercises = [
+    anExercise({ reps: 40 }),
+    anExercise({ sets: 1e9 }),
+    anExercise({ sets: NaN }),
+  ];
+  expect(
+    outlineOf([aStage({ exercises })], DEFAULT_REWARD_CONFIG)[0]!.minutes
+  ).toBe(2);
 });
 
 test("the outline prices entries by the studio's settings, and a new gate by the outline", () => {

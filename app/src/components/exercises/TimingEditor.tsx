@@ -9,7 +9,7 @@ import { StyleSheet } from 'react-native';
 
 import { useT } from '../../i18n/useT';
 import type { FieldErrors } from '../form/fieldErrors';
-import { NumberField } from '../form/NumberField';
+import { NumberField, type NumberFieldProps } from '../form/NumberField';
 import { Column } from '../layout/Column';
 import { Row } from '../layout/Row';
 import { Chip } from '../ui/Chip';
@@ -29,7 +29,9 @@ interface Props {
 export function TimingEditor({ value, errors, onChange }: Props): ReactElement {
   const t = useT();
   const timing = timingOf(value);
-  const bind = (field: 'sets' | 'reps' | 'workSec' | 'restSec') => ({
+  const bind = (
+    field: 'sets' | 'reps' | 'workSec' | 'restSec'
+  ): NumberFieldProps => ({
     label: t(`builder.timing.${field}`),
     value: timing[field],
     error: errors[field],

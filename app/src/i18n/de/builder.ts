@@ -61,6 +61,7 @@ export const builder: typeof english = {
       'Ganz ohne Geräte. Du bekommst eine eigene Kopie, die du prüfen und ändern kannst, bevor Mitglieder sie sehen.',
     language: 'Sprache des Pfads',
     minutes: '%{from}–%{to} Minuten pro Etappe',
+    own: 'Lieber selbst bauen',
     take: 'Als Entwurf nehmen',
   },
   editor: {

@@ -57,6 +57,7 @@ export const builder = {
       'No equipment needed. You get your own copy to check and change before members see it.',
     language: 'Language of the path',
     minutes: '%{from}–%{to} minutes a stage',
+    own: 'Build your own instead',
     take: 'Use as a draft',
   },
   editor: {

@@ -60,6 +60,7 @@ export const builder: typeof english = {
       'Sans matériel. Tu reçois ta propre copie, à vérifier et à modifier avant que les membres la voient.',
     language: 'Langue du parcours',
     minutes: '%{from} à %{to} minutes par étape',
+    own: 'Créer plutôt le tien',
     take: 'Utiliser comme brouillon',
   },
   editor: {

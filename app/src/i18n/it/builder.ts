@@ -60,6 +60,7 @@ export const builder: typeof english = {
       'Senza attrezzi. Ricevi una copia tutta tua, da controllare e modificare prima che i membri la vedano.',
     language: 'Lingua del percorso',
     minutes: '%{from}–%{to} minuti per tappa',
+    own: 'Crea invece il tuo',
     take: 'Usa come bozza',
   },
   editor: {

@@ -7,7 +7,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { FieldErrors } from '../../../components/form/fieldErrors';
-import { NumberField } from '../../../components/form/NumberField';
+import {
+  NumberField,
+  type NumberFieldProps,
+} from '../../../components/form/NumberField';
 import { Row } from '../../../components/layout/Row';
 import { Heading } from '../../../components/ui/Heading';
 import { Notice } from '../../../components/ui/Notice';
@@ -42,7 +45,7 @@ export function GateFields({ outline, errors, onChange }: Props): ReactElement {
   });
   const bind = (
     field: 'minLevel' | 'unlockCostStars' | 'unlockCostHearts'
-  ) => ({
+  ): NumberFieldProps => ({
     label: t(`builder.gate.${field}`),
     value: entry[field],
     error: errors[field],
