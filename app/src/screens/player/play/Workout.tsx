@@ -62,7 +62,7 @@ export function Workout({ play, runId, finale }: Props): ReactElement {
       ) : ended && !saveFailed ? (
         finale(openValues)
       ) : (
-        <Screen offlineBanner={false}>{failure}</Screen>
+        failure && <Screen offlineBanner={false}>{failure}</Screen>
       )}
       <ValueSheet
         {...sheet}
