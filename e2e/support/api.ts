@@ -2,9 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { updateMe, verifyCode } from '@gym/core/accounts/api';
 import type { Endpoint, ReplyOf, RequestOf } from '@gym/core/api/endpoint';
-import { createStudio, joinStudio } from '@gym/core/studios/api';
-
 import { type RequestParts, requestPath } from '@gym/core/api/requestPath';
+import { createStudio, joinStudio } from '@gym/core/studios/api';
 
 export type Api = ReturnType<typeof apiAt>;
 export type Person = Awaited<ReturnType<Api['signIn']>>;

@@ -24,7 +24,7 @@ interface Fixtures {
 export const test = base.extend<Fixtures, { server: Server }>({
   server: [
     // Playwright reads a fixture's needs from this pattern.
-    // eslint-disable-next-line no-empty-pattern
+
     async ({}, use) => {
       const server = await startServer();
       await use(server);

@@ -1,5 +1,6 @@
 import type { Endpoint, ReplyOf, RequestOf } from '@gym/core/api/endpoint';
 import { Refusal, type RefusalCode } from '@gym/core/api/refusals';
+import { type RequestParts, requestPath } from '@gym/core/api/requestPath';
 
 import { useAccount } from '../../store/account';
 import { createSignal } from '../../utils/signal';
@@ -8,7 +9,6 @@ import { serverUrl } from './address';
 import { setOnline } from './connection';
 import { Unreachable } from './errors';
 import { fetchWithin } from './fetchWithin';
-import { type RequestParts, requestPath } from '@gym/core/api/requestPath';
 import { noteDateHeader } from './serverClock';
 
 const TIMEOUT_MS = 12_000;

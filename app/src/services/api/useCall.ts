@@ -1,4 +1,5 @@
 import type { Endpoint, ReplyOf, RequestOf } from '@gym/core/api/endpoint';
+import { requestPath } from '@gym/core/api/requestPath';
 import {
   keepPreviousData,
   useQuery,
@@ -11,7 +12,6 @@ import { useAccount } from '../../store/account';
 import { call } from './call';
 import { keepRead, recallRead } from './keptReads';
 import { queryClient } from './queryClient';
-import { requestPath } from '@gym/core/api/requestPath';
 
 export interface ReadOptions {
   enabled?: boolean;

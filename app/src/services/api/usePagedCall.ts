@@ -1,10 +1,10 @@
 import type { Endpoint, ReplyOf, RequestOf } from '@gym/core/api/endpoint';
+import { type RequestParts, requestPath } from '@gym/core/api/requestPath';
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 
 import { useIsShown } from '../../hooks/useIsShown';
 import { useAccount } from '../../store/account';
 import { call } from './call';
-import { type RequestParts, requestPath } from '@gym/core/api/requestPath';
 import type { ReadOptions } from './useCall';
 
 export interface Paging {
