@@ -102,6 +102,11 @@ export const common: typeof english = {
     limit_reached: 'Das Limit ist erreicht: Mehr geht nicht.',
     membership_removed:
       'Du wurdest aus diesem Studio entfernt. Bitte das Team, dich wieder aufzunehmen.',
+    stage_locked: 'Diese Etappe ist noch gesperrt.',
+    heart_price_in_use:
+      'Ein Artikel oder Tor kostet mehr Herzen. Senke zuerst seinen Preis.',
+    session_full: 'Kurs ausgebucht',
+    session_not_open: 'Diesem Kurs kannst du gerade nicht beitreten.',
     last_admin:
       'Ein Studio braucht einen Admin. Ernenne zuerst einen weiteren.',
   },

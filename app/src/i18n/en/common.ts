@@ -98,6 +98,11 @@ export const common = {
     limit_reached: 'The limit is reached: no more can be added.',
     membership_removed:
       'You were removed from this studio. Ask its team to let you back in.',
+    stage_locked: 'This stage is still locked.',
+    heart_price_in_use:
+      'A shop item or gate costs more hearts than that. Lower its price first.',
+    session_full: 'Session full',
+    session_not_open: 'This session isn’t open for joining right now.',
     last_admin: 'A studio needs an admin. Name another one first.',
   },
 };

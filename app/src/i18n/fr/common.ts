@@ -100,6 +100,11 @@ export const common: typeof english = {
     limit_reached: 'La limite est atteinte : impossible d’en ajouter.',
     membership_removed:
       'Tu ne fais plus partie de ce studio. Demande à son équipe de te réintégrer.',
+    stage_locked: 'Cette étape est encore verrouillée.',
+    heart_price_in_use:
+      'Un article ou une porte coûte plus de cœurs. Baisse d’abord son prix.',
+    session_full: 'Séance complète',
+    session_not_open: 'Tu ne peux pas rejoindre cette séance pour le moment.',
     last_admin: 'Un studio a besoin d’un admin. Nommes-en d’abord un autre.',
   },
 };

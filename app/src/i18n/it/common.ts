@@ -100,6 +100,11 @@ export const common: typeof english = {
     limit_reached: 'Limite raggiunto: non puoi aggiungerne altri.',
     membership_removed:
       'Non fai più parte di questo studio. Chiedi al team di riammetterti.',
+    stage_locked: 'Questa tappa è ancora bloccata.',
+    heart_price_in_use:
+      'Un articolo o un cancello costa più cuori. Abbassane prima il prezzo.',
+    session_full: 'Sessione al completo',
+    session_not_open: 'Al momento non puoi entrare in questa sessione.',
     last_admin: 'Uno studio ha bisogno di un admin. Nominane prima un altro.',
   },
 };
