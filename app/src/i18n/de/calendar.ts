@@ -1,5 +1,45 @@
 import type { calendar as english } from '../en/calendar';
 
 export const calendar: typeof english = {
+  previousWeek: 'Vorherige Woche',
+  nextWeek: 'Nächste Woche',
+  thisWeek: 'Zu dieser Woche',
+  wholeWeek: 'Ganze Woche zeigen',
+  today: 'Heute',
+  zone: 'Studiozeit: %{zone}',
+  emptyWeek: 'Keine Kurse in dieser Woche',
+  emptyDay: 'Keine Kurse an diesem Tag',
+  trainer: 'Leitung',
+  noTrainer: 'Noch offen',
+  plan: 'Ablauf',
+  places: 'Plätze',
+  placesTaken: '%{taken} von %{capacity} Plätzen belegt',
+  noLimit: 'Offen für alle',
+  attendance: 'Teilnahmen: %{count}',
+  marks: {
+    live: 'Live',
+    open: 'Einlass',
+    joined: 'Du bist dabei',
+    full: 'Kurs voll',
+    attended: 'Teilgenommen',
+    ended: 'Beendet',
+    cancelled: 'Abgesagt',
+    reminded: 'Erinnerung an',
+  },
+  join: 'Mitmachen',
+  goBack: 'Zurück zum Kurs',
+  openPanel: 'Live-Steuerung öffnen',
+  opensAt: 'Mitmachen kannst du ab %{time}.',
+  reminders: {
+    channel: 'Kurserinnerungen',
+    add: 'Erinnere mich',
+    remove: 'Erinnerung entfernen',
+    body: 'Beginnt um %{time}. Du kannst jetzt mitmachen.',
+    silent:
+      'Mitteilungen sind aus, darum bleibt diese Erinnerung stumm. Du kannst sie in den Einstellungen deines Handys erlauben.',
+    whileOpen:
+      'Im Browser erscheint die Erinnerung nur, solange die App offen ist.',
+    failed: 'Die Erinnerung wurde nicht gespeichert. Versuch es noch einmal.',
+  },
   refusals: {},
 };

@@ -1,5 +1,45 @@
 import type { calendar as english } from '../en/calendar';
 
 export const calendar: typeof english = {
+  previousWeek: 'Semaine précédente',
+  nextWeek: 'Semaine suivante',
+  thisWeek: 'Revenir à cette semaine',
+  wholeWeek: 'Voir toute la semaine',
+  today: 'Aujourd’hui',
+  zone: 'Heure du studio : %{zone}',
+  emptyWeek: 'Aucun cours cette semaine',
+  emptyDay: 'Aucun cours ce jour-là',
+  trainer: 'Coach',
+  noTrainer: 'À confirmer',
+  plan: 'Programme',
+  places: 'Places',
+  placesTaken: 'Places prises : %{taken} sur %{capacity}',
+  noLimit: 'Ouvert à tous',
+  attendance: 'Présences : %{count}',
+  marks: {
+    live: 'En direct',
+    open: 'Accès ouvert',
+    joined: 'Tu participes',
+    full: 'Cours complet',
+    attended: 'Suivi',
+    ended: 'Terminé',
+    cancelled: 'Annulé',
+    reminded: 'Rappel activé',
+  },
+  join: 'Rejoindre',
+  goBack: 'Retour au cours',
+  openPanel: 'Piloter le cours',
+  opensAt: 'L’accès ouvre à %{time}.',
+  reminders: {
+    channel: 'Rappels de cours',
+    add: 'Me le rappeler',
+    remove: 'Supprimer le rappel',
+    body: 'Début à %{time}. Tu peux déjà rejoindre le cours.',
+    silent:
+      'Les notifications sont désactivées : ce rappel restera muet. Tu peux les autoriser dans les réglages du téléphone.',
+    whileOpen:
+      'Dans un navigateur, le rappel n’apparaît que si l’app est ouverte.',
+    failed: 'Le rappel n’a pas été enregistré. Réessaie.',
+  },
   refusals: {},
 };
