@@ -1,3 +1,6 @@
+import { useLiveStudio } from '../live/useLiveStudio';
+
 export function Background(): null {
+  useLiveStudio();
   return null;
 }

@@ -21,6 +21,8 @@ interface Props {
   next?: Exercise;
   reading: Reading;
   roomy: boolean;
+  /** What follows is not known, as in a class. */
+  openEnded?: boolean;
 }
 
 /** The exercise at hand or, in the rest after its last set, the one to come. */
@@ -29,6 +31,7 @@ export function NowShowing({
   next,
   reading,
   roomy,
+  openEnded,
 }: Props): ReactElement {
   const t = useT();
   const resting = reading.phase === 'rest';
@@ -67,7 +70,9 @@ export function NowShowing({
         numberOfLines={2}
         maxFontSizeMultiplier={TEXT_SCALE}
       >
-        {resting && shown === exercise ? outlook : prescriptionOf(shown)}
+        {resting && shown === exercise && !openEnded
+          ? outlook
+          : prescriptionOf(shown)}
       </Text>
     </Column>
   );
