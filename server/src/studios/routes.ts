@@ -4,6 +4,7 @@ import type { FastifyInstance } from 'fastify';
 import { HOUR_MS, networkOf, spendAttempt } from '../accounts/attempts';
 import type { Context } from '../context';
 import { route } from '../http/route';
+import { registerStudioSettings } from './settingsRoutes';
 import { createStudio, joinStudio } from './studios';
 
 const GUESSES_PER_USER = { max: 10, windowMs: HOUR_MS / 4 };
@@ -11,6 +12,8 @@ const GUESSES_PER_USER = { max: 10, windowMs: HOUR_MS / 4 };
 const GUESSES_PER_NETWORK = { max: 1000, windowMs: HOUR_MS };
 
 export function registerStudios(app: FastifyInstance, ctx: Context): void {
+  registerStudioSettings(app, ctx);
+
   route(app, api.createStudio, ({ caller, body }) =>
     createStudio(ctx, caller.userId, body)
   );

@@ -59,7 +59,18 @@ export function JoinStudioScreen(): ReactElement {
         <CreateStudioForm onCreated={enter} />
       </View>
       {isFirst && (
-        <Button label={t('signIn.signOut')} variant="ghost" onPress={signOut} />
+        <>
+          <Button
+            label={t('signIn.signOut')}
+            variant="ghost"
+            onPress={signOut}
+          />
+          <Button
+            label={t('privacy.delete.title')}
+            variant="ghost"
+            onPress={() => nav.go('DeleteData')}
+          />
+        </>
       )}
     </EntryFrame>
   );
