@@ -12,7 +12,7 @@ import { useT } from '../../../i18n/useT';
 
 interface Props {
   xp: number;
-  style: StyleProp<ViewStyle>;
+  style?: StyleProp<ViewStyle>;
 }
 
 export function LevelCard({ xp, style }: Props): ReactElement {
