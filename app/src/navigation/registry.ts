@@ -1,4 +1,5 @@
 import * as account from './routes/account';
+import * as attendance from './routes/attendance';
 import * as builder from './routes/builder';
 import * as calendar from './routes/calendar';
 import * as live from './routes/live';
@@ -15,6 +16,7 @@ const AREAS = [
   builder,
   calendar,
   live,
+  attendance,
   tuning,
   shop,
   people,

@@ -5,6 +5,7 @@ import type { ComponentType } from 'react';
 import type { IconName } from '../components/ui/Icon';
 import type { TextKey } from '../i18n/translate';
 import type { AccountParams } from './routes/account';
+import type { AttendanceParams } from './routes/attendance';
 import type { BuilderParams } from './routes/builder';
 import type { CalendarParams } from './routes/calendar';
 import type { LiveParams } from './routes/live';
@@ -17,6 +18,7 @@ import type { TuningParams } from './routes/tuning';
 
 /** Params live in the web address, so they are strings. */
 export type AppParams = AccountParams &
+  AttendanceParams &
   BuilderParams &
   CalendarParams &
   LiveParams &
