@@ -7,6 +7,7 @@ import * as people from './routes/people';
 import * as player from './routes/player';
 import * as privacy from './routes/privacy';
 import * as shop from './routes/shop';
+import * as timetable from './routes/timetable';
 import * as training from './routes/training';
 import * as tuning from './routes/tuning';
 import type { AdminMenuRow, ScreenEntry, ScreenName } from './types';
@@ -15,6 +16,7 @@ import type { AdminMenuRow, ScreenEntry, ScreenName } from './types';
 const AREAS = [
   builder,
   calendar,
+  timetable,
   live,
   attendance,
   tuning,

@@ -13,6 +13,7 @@ import type { PeopleParams } from './routes/people';
 import type { PlayerParams } from './routes/player';
 import type { PrivacyParams } from './routes/privacy';
 import type { ShopParams } from './routes/shop';
+import type { TimetableParams } from './routes/timetable';
 import type { TrainingParams } from './routes/training';
 import type { TuningParams } from './routes/tuning';
 
@@ -26,6 +27,7 @@ export type AppParams = AccountParams &
   PlayerParams &
   PrivacyParams &
   ShopParams &
+  TimetableParams &
   TrainingParams &
   TuningParams;
 

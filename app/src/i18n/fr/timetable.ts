@@ -1,5 +1,85 @@
 import type { timetable as english } from '../en/timetable';
 
 export const timetable: typeof english = {
+  title: 'Planning',
+  hint: 'Cours hebdomadaires et vacances',
+  addSingle: 'Ajouter une séance unique',
+  addWeekly: 'Nouveau cours',
+  empty: 'Pas encore de cours hebdomadaire',
+  emptyHint:
+    'Saisis un cours une fois : il apparaît chaque semaine au calendrier.',
+  places: {
+    one: '%{count} place',
+    other: '%{count} places',
+  },
+  from: 'dès le %{day}',
+  until: 'jusqu’au %{day}',
+  needsTrainer: 'Coach à désigner',
+  isCancelled: 'Cette séance est annulée.',
+  isOver: 'Cette séance est terminée et ne peut plus être modifiée.',
+  restore: 'Rétablir la séance',
+  holidays: {
+    title: 'Vacances',
+    none: 'Pas de vacances prévues.',
+    add: 'Ajouter des vacances',
+    hint: 'Toutes les séances de ces jours sont annulées.',
+    lift: 'Retirer les vacances : %{span}',
+    liftHint: 'Les séances à venir auront de nouveau lieu.',
+    cancelled: {
+      one: '%{count} séance annulée',
+      other: '%{count} séances annulées',
+    },
+  },
+  form: {
+    create: 'Nouveau cours',
+    edit: 'Modifier la séance',
+    editSeries: 'Modifier la série',
+    seriesHint:
+      'Les changements valent pour toutes les séances à venir. Pour une seule, ouvre-la dans le calendrier.',
+    scope: 'Appliquer à',
+    title: 'Titre',
+    repeat: 'Répétition',
+    once: 'Une fois',
+    weekly: 'Chaque semaine',
+    weekdays: 'Jours',
+    date: 'Date',
+    firstDate: 'Premier jour',
+    lastDate: 'Dernier jour',
+    time: 'Heure de début',
+    zone: 'Heure du studio (%{zone})',
+    duration: 'Durée en minutes',
+    trainer: 'Coach',
+    capacity: 'Places',
+    capacityHint: 'Laisse vide pour ne pas limiter.',
+    clash: 'Ce coach a déjà un cours à cette heure :',
+    check: 'Vérifie les champs signalés.',
+    cannotMove:
+      'Une série se décale de six jours au plus, vers un jour à venir où elle n’a pas déjà lieu.',
+    scopes: {
+      single: 'Celle-ci seulement',
+      following: 'Celle-ci et les suivantes',
+    },
+  },
+  callOff: {
+    following: 'Annuler à partir d’ici',
+    series: 'Arrêter la série',
+    hint: 'Les séances annulées restent signalées au calendrier et ne rapportent rien.',
+    confirm: 'Oui, annuler',
+    keep: 'Garder',
+    done: 'C’est annulé',
+    single: 'Annuler cette séance',
+  },
+  plan: {
+    title: 'Programme',
+    stage: 'Copier une étape',
+    earlier: 'Copier une séance',
+    none: 'Rien à copier pour l’instant',
+    check: 'Vérifie les durées et les séries des exercices.',
+    tooLong: 'Un programme compte au plus %{limit} exercices.',
+  },
+  issues: {
+    date_range:
+      'Choisis un dernier jour ni avant le premier, ni trop loin après.',
+  },
   refusals: {},
 };

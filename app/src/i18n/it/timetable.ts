@@ -1,5 +1,85 @@
 import type { timetable as english } from '../en/timetable';
 
 export const timetable: typeof english = {
+  title: 'Orario',
+  hint: 'Corsi settimanali e chiusure',
+  addSingle: 'Aggiungi una lezione singola',
+  addWeekly: 'Nuovo corso',
+  empty: 'Ancora nessun corso settimanale',
+  emptyHint:
+    'Inserisci un corso una volta e comparirà ogni settimana nel calendario.',
+  places: {
+    one: '%{count} posto',
+    other: '%{count} posti',
+  },
+  from: 'dal %{day}',
+  until: 'fino al %{day}',
+  needsTrainer: 'Manca il trainer',
+  isCancelled: 'Questa lezione è annullata.',
+  isOver: 'Questa lezione è finita e non si può più modificare.',
+  restore: 'Ripristina la lezione',
+  holidays: {
+    title: 'Chiusure',
+    none: 'Nessuna chiusura in programma.',
+    add: 'Aggiungi una chiusura',
+    hint: 'Tutte le lezioni di questi giorni vengono annullate.',
+    lift: 'Rimuovi la chiusura: %{span}',
+    liftHint: 'Le prossime lezioni si terranno di nuovo.',
+    cancelled: {
+      one: '%{count} lezione annullata',
+      other: '%{count} lezioni annullate',
+    },
+  },
+  form: {
+    create: 'Nuovo corso',
+    edit: 'Modifica lezione',
+    editSeries: 'Modifica serie',
+    seriesHint:
+      'Le modifiche valgono per tutte le prossime lezioni. Per una sola, aprila nel calendario.',
+    scope: 'Applica a',
+    title: 'Titolo',
+    repeat: 'Ripetizione',
+    once: 'Una volta',
+    weekly: 'Ogni settimana',
+    weekdays: 'Giorni',
+    date: 'Data',
+    firstDate: 'Primo giorno',
+    lastDate: 'Ultimo giorno',
+    time: 'Ora di inizio',
+    zone: 'Ora dello studio (%{zone})',
+    duration: 'Durata in minuti',
+    trainer: 'Trainer',
+    capacity: 'Posti',
+    capacityHint: 'Lascia vuoto per non avere limiti.',
+    clash: 'Questo trainer ha già un corso a quell’ora:',
+    check: 'Controlla i campi segnalati.',
+    cannotMove:
+      'Una serie si sposta al massimo di sei giorni, a un giorno futuro in cui non si tiene già.',
+    scopes: {
+      single: 'Solo questa',
+      following: 'Questa e le successive',
+    },
+  },
+  callOff: {
+    following: 'Annulla da qui in poi',
+    series: 'Termina la serie',
+    hint: 'Le lezioni annullate restano segnate nel calendario e non danno premi.',
+    confirm: 'Sì, annulla',
+    keep: 'Mantieni',
+    done: 'Annullato',
+    single: 'Annulla questa lezione',
+  },
+  plan: {
+    title: 'Programma',
+    stage: 'Copia da una tappa',
+    earlier: 'Copia da una lezione',
+    none: 'Ancora niente da copiare',
+    check: 'Controlla tempi e serie degli esercizi.',
+    tooLong: 'Un programma ha al massimo %{limit} esercizi.',
+  },
+  issues: {
+    date_range:
+      'Scegli un ultimo giorno non precedente al primo e non troppo lontano.',
+  },
   refusals: {},
 };
