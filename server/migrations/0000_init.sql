@@ -74,6 +74,12 @@ CREATE TABLE "videos" (
 	"lease_ends_at" timestamp with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "adjustment_ids" (
+	"membership_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	CONSTRAINT "adjustment_ids_membership_id_id_pk" PRIMARY KEY("membership_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "path_parts" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"path_id" uuid NOT NULL
@@ -329,6 +335,7 @@ ALTER TABLE "earned_badges" ADD CONSTRAINT "earned_badges_badge_id_badges_id_fk"
 ALTER TABLE "movements" ADD CONSTRAINT "movements_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "movements" ADD CONSTRAINT "movements_video_key_videos_key_fk" FOREIGN KEY ("video_key") REFERENCES "public"."videos"("key") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "videos" ADD CONSTRAINT "videos_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "adjustment_ids" ADD CONSTRAINT "adjustment_ids_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "path_parts" ADD CONSTRAINT "path_parts_path_id_paths_id_fk" FOREIGN KEY ("path_id") REFERENCES "public"."paths"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "path_revisions" ADD CONSTRAINT "path_revisions_path_id_paths_id_fk" FOREIGN KEY ("path_id") REFERENCES "public"."paths"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "paths" ADD CONSTRAINT "paths_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint

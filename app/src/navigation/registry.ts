@@ -3,6 +3,7 @@ import * as attendance from './routes/attendance';
 import * as builder from './routes/builder';
 import * as calendar from './routes/calendar';
 import * as live from './routes/live';
+import * as members from './routes/members';
 import * as people from './routes/people';
 import * as player from './routes/player';
 import * as privacy from './routes/privacy';
@@ -21,6 +22,7 @@ const AREAS = [
   attendance,
   tuning,
   shop,
+  members,
   people,
   privacy,
   training,

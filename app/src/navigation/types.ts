@@ -9,6 +9,7 @@ import type { AttendanceParams } from './routes/attendance';
 import type { BuilderParams } from './routes/builder';
 import type { CalendarParams } from './routes/calendar';
 import type { LiveParams } from './routes/live';
+import type { MembersParams } from './routes/members';
 import type { PeopleParams } from './routes/people';
 import type { PlayerParams } from './routes/player';
 import type { PrivacyParams } from './routes/privacy';
@@ -23,6 +24,7 @@ export type AppParams = AccountParams &
   BuilderParams &
   CalendarParams &
   LiveParams &
+  MembersParams &
   PeopleParams &
   PlayerParams &
   PrivacyParams &
