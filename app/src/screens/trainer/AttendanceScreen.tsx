@@ -24,7 +24,15 @@ export function AttendanceScreen(): ReactElement {
   const Shown = VIEWS[view];
   return (
     <Screen title={t('attendance.title')}>
-      <PillSelector label={t('attendance.title')} options={(Object.keys(VIEWS) as ViewName[]).map((value) => ({ value, label: t(`attendance.views.${value}`) }))} value={view} onChange={setView} />
+      <PillSelector
+        label={t('attendance.title')}
+        options={(Object.keys(VIEWS) as ViewName[]).map((value) => ({
+          value,
+          label: t(`attendance.views.${value}`),
+        }))}
+        value={view}
+        onChange={setView}
+      />
       <Shown />
     </Screen>
   );

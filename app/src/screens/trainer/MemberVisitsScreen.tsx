@@ -16,14 +16,35 @@ export function MemberVisitsScreen(): ReactElement {
   const nav = useNav();
   const { membershipId } = useParams('MemberVisits');
   const { studioId, studio } = useStudio();
-  const list = usePagedCall(getMemberHistory, { params: { studioId, membershipId }, query: {} }, (page) => page.visits);
+  const list = usePagedCall(
+    getMemberHistory,
+    { params: { studioId, membershipId }, query: {} },
+    (page) => page.visits
+  );
   const member = list.first?.member;
   return (
     <Screen title={member?.displayName ?? t('attendance.title')}>
-      {member && <Heading title={t('attendance.classes', { count: member.sessionsCredited })} />}
-      <PagedRows list={list} empty={{ icon: 'calendar', title: t('attendance.noSessions'), message: t('attendance.noSessionsHint') }}>
+      {member && (
+        <Heading
+          title={t('attendance.classes', { count: member.sessionsCredited })}
+        />
+      )}
+      <PagedRows
+        list={list}
+        empty={{
+          icon: 'calendar',
+          title: t('attendance.noSessions'),
+          message: t('attendance.noSessionsHint'),
+        }}
+      >
         {({ sessionId, title, startsAt, credited }) => (
-          <LinkRow key={sessionId} icon={credited ? 'checkmark-circle' : 'close-circle'} title={title} hint={`${formatDateTime(startsAt, studio.timeZone)} · ${t(credited ? 'attendance.credited' : 'attendance.notCredited')}`} onPress={() => nav.go('RollCall', { sessionId })} />
+          <LinkRow
+            key={sessionId}
+            icon={credited ? 'checkmark-circle' : 'close-circle'}
+            title={title}
+            hint={`${formatDateTime(startsAt, studio.timeZone)} · ${t(credited ? 'attendance.credited' : 'attendance.notCredited')}`}
+            onPress={() => nav.go('RollCall', { sessionId })}
+          />
         )}
       </PagedRows>
     </Screen>

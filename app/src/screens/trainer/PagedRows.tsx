@@ -1,4 +1,4 @@
-import type { ComponentProps,ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 
 import { Column } from '../../components/layout/Column';
 import { EmptyState } from '../../components/layout/EmptyState';
@@ -12,9 +12,16 @@ interface Props<Item> {
   children: (item: Item) => ReactElement;
 }
 
-export function PagedRows<Item>({ list, empty, children }: Props<Item>): ReactElement {
+export function PagedRows<Item>({
+  list,
+  empty,
+  children,
+}: Props<Item>): ReactElement {
   return (
-    <Loadable query={list} empty={(items) => items.length === 0 && <EmptyState {...empty} />}>
+    <Loadable
+      query={list}
+      empty={(items) => items.length === 0 && <EmptyState {...empty} />}
+    >
       {(items) => (
         <Column gap="sm">
           {items.map(children)}

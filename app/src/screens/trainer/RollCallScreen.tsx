@@ -1,6 +1,9 @@
 import { LIMITS } from '@gym/core/api/limits';
 import { getSession } from '@gym/core/sessions/api';
-import { getRollCall,type RollCallRow } from '@gym/core/sessions/attendanceApi';
+import {
+  getRollCall,
+  type RollCallRow,
+} from '@gym/core/sessions/attendanceApi';
 import { type ReactElement, useState } from 'react';
 
 import { SearchField } from '../../components/form/SearchField';
@@ -13,7 +16,7 @@ import { ErrorNotice } from '../../components/ui/ErrorNotice';
 import { Notice } from '../../components/ui/Notice';
 import { Text } from '../../components/ui/Text';
 import { useDebounced } from '../../hooks/useDebounced';
-import { formatDateTime,formatTime } from '../../i18n/format';
+import { formatDateTime, formatTime } from '../../i18n/format';
 import { useT } from '../../i18n/useT';
 import { useNav, useParams } from '../../navigation/useNav';
 import { useCall } from '../../services/api/useCall';
@@ -31,19 +34,32 @@ export function RollCallScreen(): ReactElement {
   const [typed, setTyped] = useState('');
   const search = useDebounced(typed.trim());
   const session = useCall(getSession, { params }).data?.session;
-  const list = usePagedCall(getRollCall, { params, query: search ? { search } : {} }, (page) => page.rows, { keepPrevious: true });
+  const list = usePagedCall(
+    getRollCall,
+    { params, query: search ? { search } : {} },
+    (page) => page.rows,
+    { keepPrevious: true }
+  );
   const { isTicked, mark, confirmation } = useMarks(sessionId);
-  const neverStarted = session?.status === 'ended' && session.startedAt === null;
+  const neverStarted =
+    session?.status === 'ended' && session.startedAt === null;
 
   function hintOf({ joinedAt, regular }: RollCallRow): string | undefined {
-    if (!joinedAt) return regular ? t('attendance.rollCall.regular') : undefined;
-    return t('attendance.rollCall.joinedAt', { time: formatTime(joinedAt, studio.timeZone) });
+    if (!joinedAt)
+      return regular ? t('attendance.rollCall.regular') : undefined;
+    return t('attendance.rollCall.joinedAt', {
+      time: formatTime(joinedAt, studio.timeZone),
+    });
   }
 
   const footer = neverStarted ? (
     <Column gap="sm">
       <ErrorNotice error={confirmation.error} />
-      <Button label={t('attendance.rollCall.confirm')} busy={confirmation.isPending} onPress={() => confirmation.mutate(undefined, { onSuccess: nav.back })} />
+      <Button
+        label={t('attendance.rollCall.confirm')}
+        busy={confirmation.isPending}
+        onPress={() => confirmation.mutate(undefined, { onSuccess: nav.back })}
+      />
     </Column>
   ) : (
     <Button label={t('common.done')} onPress={nav.back} />
@@ -54,15 +70,40 @@ export function RollCallScreen(): ReactElement {
       {session && (
         <Column gap="xs">
           <Text variant="heading">{session.title}</Text>
-          <Text variant="small" color="textSecondary">{formatDateTime(session.startsAt, studio.timeZone)}</Text>
+          <Text variant="small" color="textSecondary">
+            {formatDateTime(session.startsAt, studio.timeZone)}
+          </Text>
         </Column>
       )}
-      {neverStarted && <Notice tone="info" text={t('attendance.rollCall.neverStarted')} />}
-      <SearchField label={t('attendance.search')} value={typed} maxLength={LIMITS.titleChars} onChange={setTyped} />
-      <PagedRows list={list} empty={{ icon: 'search', title: t('attendance.noMatch'), message: t('attendance.noMatchHint') }}>
+      {neverStarted && (
+        <Notice tone="info" text={t('attendance.rollCall.neverStarted')} />
+      )}
+      <SearchField
+        label={t('attendance.search')}
+        value={typed}
+        maxLength={LIMITS.titleChars}
+        onChange={setTyped}
+      />
+      <PagedRows
+        list={list}
+        empty={{
+          icon: 'search',
+          title: t('attendance.noMatch'),
+          message: t('attendance.noMatchHint'),
+        }}
+      >
         {(row) => {
           const name = row.displayName ?? t('attendance.unnamed');
-          return <CheckRow key={row.membershipId} label={name} hint={hintOf(row)} left={<Avatar name={name} />} value={isTicked(row)} onChange={(present) => mark(row, present)} />;
+          return (
+            <CheckRow
+              key={row.membershipId}
+              label={name}
+              hint={hintOf(row)}
+              left={<Avatar name={name} />}
+              value={isTicked(row)}
+              onChange={(present) => mark(row, present)}
+            />
+          );
         }}
       </PagedRows>
     </Screen>

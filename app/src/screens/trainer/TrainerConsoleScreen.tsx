@@ -24,22 +24,77 @@ export function TrainerConsoleScreen(): ReactElement {
   const nav = useNav();
   const { studioId, role } = useStudio();
   const input = { params: { studioId } };
-  const open = useCall(listOpenSessions, input, { refetchInterval: REFRESH_MS });
-  const tasks = useCall(getSessionTasks, input, { refetchInterval: REFRESH_MS });
+  const open = useCall(listOpenSessions, input, {
+    refetchInterval: REFRESH_MS,
+  });
+  const tasks = useCall(getSessionTasks, input, {
+    refetchInterval: REFRESH_MS,
+  });
 
   return (
-    <Screen title={t('common.tabs.TrainerConsole')} onRefresh={() => Promise.all([open.refetch(), tasks.refetch()])}>
+    <Screen
+      title={t('common.tabs.TrainerConsole')}
+      onRefresh={() => Promise.all([open.refetch(), tasks.refetch()])}
+    >
       <StartNow />
       <Heading title={t('attendance.console.open')} />
-      <Loadable query={open} empty={({ sessions }) => sessions.length === 0 && <Text variant="small" color="textSecondary">{t('attendance.console.noneOpen')}</Text>}>
-        {({ sessions }) => sessions.map((session) => <OpenSessionCard key={session.id} session={session} />)}
+      <Loadable
+        query={open}
+        empty={({ sessions }) =>
+          sessions.length === 0 && (
+            <Text variant="small" color="textSecondary">
+              {t('attendance.console.noneOpen')}
+            </Text>
+          )
+        }
+      >
+        {({ sessions }) =>
+          sessions.map((session) => (
+            <OpenSessionCard key={session.id} session={session} />
+          ))
+        }
       </Loadable>
-      <TaskList title={t('attendance.console.needRollCall')} icon="checkmark-done" sessions={tasks.data?.needRollCall} onOpen={(sessionId) => nav.go('RollCall', { sessionId })} />
+      <TaskList
+        title={t('attendance.console.needRollCall')}
+        icon="checkmark-done"
+        sessions={tasks.data?.needRollCall}
+        onOpen={(sessionId) => nav.go('RollCall', { sessionId })}
+      />
+      <TaskList
+        title={t('attendance.console.needTrainer')}
+        icon="person-add"
+        sessions={tasks.data?.needTrainer}
+        onOpen={(sessionId) => nav.go('SessionEditor', { sessionId })}
+      />
       <Heading title={t('attendance.console.manage')} />
       <Column gap="sm">
-        <LinkRow icon="checkmark-done" title={t('attendance.title')} onPress={() => nav.go('Attendance')} />
-        <LinkRow icon="ticket" title={t('shopAdmin.desk.title')} onPress={() => nav.go('Desk')} />
-        {role === 'admin' && <LinkRow icon="settings" title={t('common.studioAdmin')} onPress={() => nav.go('StudioAdmin')} />}
+        <LinkRow
+          icon="add-circle"
+          title={t('attendance.console.schedule')}
+          onPress={() => nav.go('SessionEditor', {})}
+        />
+        <LinkRow
+          icon="calendar"
+          title={t('attendance.console.timetable')}
+          onPress={() => nav.go('Timetable')}
+        />
+        <LinkRow
+          icon="checkmark-done"
+          title={t('attendance.title')}
+          onPress={() => nav.go('Attendance')}
+        />
+        <LinkRow
+          icon="ticket"
+          title={t('shopAdmin.desk.title')}
+          onPress={() => nav.go('Desk')}
+        />
+        {role === 'admin' && (
+          <LinkRow
+            icon="settings"
+            title={t('common.studioAdmin')}
+            onPress={() => nav.go('StudioAdmin')}
+          />
+        )}
       </Column>
     </Screen>
   );

@@ -15,11 +15,28 @@ export function AllMembers(): ReactElement {
   const { studioId } = useStudio();
   const [typed, setTyped] = useState('');
   const search = useDebounced(typed.trim());
-  const list = usePagedCall(listMemberAttendance, { params: { studioId }, query: search ? { search } : {} }, (page) => page.members, { keepPrevious: true });
+  const list = usePagedCall(
+    listMemberAttendance,
+    { params: { studioId }, query: search ? { search } : {} },
+    (page) => page.members,
+    { keepPrevious: true }
+  );
   return (
     <>
-      <SearchField label={t('attendance.search')} value={typed} maxLength={LIMITS.titleChars} onChange={setTyped} />
-      <PagedRows list={list} empty={{ icon: 'search', title: t('attendance.noMatch'), message: t('attendance.noMatchHint') }}>
+      <SearchField
+        label={t('attendance.search')}
+        value={typed}
+        maxLength={LIMITS.titleChars}
+        onChange={setTyped}
+      />
+      <PagedRows
+        list={list}
+        empty={{
+          icon: 'search',
+          title: t('attendance.noMatch'),
+          message: t('attendance.noMatchHint'),
+        }}
+      >
         {(member) => <AttendeeRow key={member.membershipId} member={member} />}
       </PagedRows>
     </>

@@ -1,6 +1,6 @@
 import { exportAttendance } from '@gym/core/sessions/attendanceApi';
 import { SESSION_LIMITS } from '@gym/core/sessions/limits';
-import { addDays,dayOf } from '@gym/core/time/days';
+import { addDays, dayOf } from '@gym/core/time/days';
 import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 
@@ -12,7 +12,7 @@ import { currentLocale } from '../../../i18n/translate';
 import { useT } from '../../../i18n/useT';
 import { call } from '../../../services/api/call';
 import { serverNow } from '../../../services/api/serverClock';
-import { saveFile } from '../../../services/files/saveFile';
+import { offerFile } from '../../../services/files/offerFile';
 import { useStudio } from '../../../store/account';
 
 const DEFAULT_DAYS = 30;
@@ -28,18 +28,42 @@ export function CsvExport(): ReactElement {
   const isValid = exportAttendance.query.safeParse(query).success;
   const save = useMutation({
     async mutationFn() {
-      const { fileName, csv } = await call(exportAttendance, { params: { studioId }, query });
-      await saveFile({ name: fileName, text: csv, mimeType: 'text/csv' });
+      const { fileName, csv } = await call(exportAttendance, {
+        params: { studioId },
+        query,
+      });
+      await offerFile(fileName, 'text/csv', csv);
     },
   });
 
   return (
     <>
-      <Text variant="small" color="textSecondary">{t('attendance.export.hint')}</Text>
-      <DateField label={t('attendance.export.firstDate')} value={range.firstDate} onChange={(day) => day && setRange({ ...range, firstDate: day })} />
-      <DateField label={t('attendance.export.lastDate')} value={range.lastDate} error={isValid ? undefined : t('attendance.export.range', { days: SESSION_LIMITS.exportDays })} onChange={(day) => day && setRange({ ...range, lastDate: day })} />
+      <Text variant="small" color="textSecondary">
+        {t('attendance.export.hint')}
+      </Text>
+      <DateField
+        label={t('attendance.export.firstDate')}
+        value={range.firstDate}
+        onChange={(day) => day && setRange({ ...range, firstDate: day })}
+      />
+      <DateField
+        label={t('attendance.export.lastDate')}
+        value={range.lastDate}
+        error={
+          isValid
+            ? undefined
+            : t('attendance.export.range', { days: SESSION_LIMITS.exportDays })
+        }
+        onChange={(day) => day && setRange({ ...range, lastDate: day })}
+      />
       <ErrorNotice error={save.error} />
-      <Button icon="download" label={t('attendance.export.save')} disabled={!isValid} busy={save.isPending} onPress={() => save.mutate()} />
+      <Button
+        icon="download"
+        label={t('attendance.export.save')}
+        disabled={!isValid}
+        busy={save.isPending}
+        onPress={() => save.mutate()}
+      />
     </>
   );
 }

@@ -11,11 +11,20 @@ import { AttendeeRow } from './AttendeeRow';
 export function InactiveMembers(): ReactElement {
   const t = useT();
   const { studioId } = useStudio();
-  const list = usePagedCall(listInactiveMembers, { params: { studioId }, query: {} }, (page) => page.members);
+  const list = usePagedCall(
+    listInactiveMembers,
+    { params: { studioId }, query: {} },
+    (page) => page.members
+  );
   return (
     <>
-      <Text variant="small" color="textSecondary">{t('attendance.inactiveHint')}</Text>
-      <PagedRows list={list} empty={{ icon: 'flame', title: t('attendance.noInactive') }}>
+      <Text variant="small" color="textSecondary">
+        {t('attendance.inactiveHint')}
+      </Text>
+      <PagedRows
+        list={list}
+        empty={{ icon: 'flame', title: t('attendance.noInactive') }}
+      >
         {(member) => <AttendeeRow key={member.membershipId} member={member} />}
       </PagedRows>
     </>

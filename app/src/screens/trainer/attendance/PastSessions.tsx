@@ -14,11 +14,28 @@ export function PastSessions(): ReactElement {
   const t = useT();
   const nav = useNav();
   const { studioId, studio } = useStudio();
-  const list = usePagedCall(listPastSessions, { params: { studioId }, query: {} }, (page) => page.sessions);
+  const list = usePagedCall(
+    listPastSessions,
+    { params: { studioId }, query: {} },
+    (page) => page.sessions
+  );
   return (
-    <PagedRows list={list} empty={{ icon: 'calendar', title: t('attendance.noSessions'), message: t('attendance.noSessionsHint') }}>
+    <PagedRows
+      list={list}
+      empty={{
+        icon: 'calendar',
+        title: t('attendance.noSessions'),
+        message: t('attendance.noSessionsHint'),
+      }}
+    >
       {(session) => (
-        <LinkRow key={session.id} title={session.title} hint={formatDateTime(session.startsAt, studio.timeZone)} value={headcountOf(session)} onPress={() => nav.go('RollCall', { sessionId: session.id })} />
+        <LinkRow
+          key={session.id}
+          title={session.title}
+          hint={formatDateTime(session.startsAt, studio.timeZone)}
+          value={headcountOf(session)}
+          onPress={() => nav.go('RollCall', { sessionId: session.id })}
+        />
       )}
     </PagedRows>
   );

@@ -11,11 +11,20 @@ import { SeriesFillCard } from './SeriesFillCard';
 export function SeriesFills(): ReactElement {
   const t = useT();
   const { studioId } = useStudio();
-  const list = usePagedCall(listSeriesFill, { params: { studioId }, query: {} }, (page) => page.series);
+  const list = usePagedCall(
+    listSeriesFill,
+    { params: { studioId }, query: {} },
+    (page) => page.series
+  );
   return (
     <>
-      <Text variant="small" color="textSecondary">{t('attendance.seriesHint')}</Text>
-      <PagedRows list={list} empty={{ icon: 'repeat', title: t('attendance.noSeries') }}>
+      <Text variant="small" color="textSecondary">
+        {t('attendance.seriesHint')}
+      </Text>
+      <PagedRows
+        list={list}
+        empty={{ icon: 'repeat', title: t('attendance.noSeries') }}
+      >
         {(series) => <SeriesFillCard key={series.seriesId} series={series} />}
       </PagedRows>
     </>

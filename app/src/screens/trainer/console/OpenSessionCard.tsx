@@ -11,18 +11,35 @@ import { useNav } from '../../../navigation/useNav';
 import { useStudio } from '../../../store/account';
 import { headcountOf } from '../headcountOf';
 
-export function OpenSessionCard({ session }: { session: Session }): ReactElement {
+export function OpenSessionCard({
+  session,
+}: {
+  session: Session;
+}): ReactElement {
   const t = useT();
   const nav = useNav();
   const { studio } = useStudio();
   const isLive = session.status === 'live';
-  const facts = [formatTime(session.startsAt, studio.timeZone), session.trainerName];
+  const facts = [
+    formatTime(session.startsAt, studio.timeZone),
+    session.trainerName,
+  ];
   return (
-    <Card stripe={isLive ? 'good' : 'accent'} onPress={() => nav.go('LivePanel', { sessionId: session.id })}>
+    <Card
+      stripe={isLive ? 'good' : 'accent'}
+      onPress={() => nav.go('LivePanel', { sessionId: session.id })}
+    >
       <Text variant="heading">{session.title}</Text>
-      <Text variant="small" color="textSecondary">{facts.filter(Boolean).join(' · ')}</Text>
+      <Text variant="small" color="textSecondary">
+        {facts.filter(Boolean).join(' · ')}
+      </Text>
       <Row wrap>
-        <Chip icon={isLive ? 'radio' : 'time'} label={t(isLive ? 'attendance.console.live' : 'attendance.console.soon')} />
+        <Chip
+          icon={isLive ? 'radio' : 'time'}
+          label={t(
+            isLive ? 'attendance.console.live' : 'attendance.console.soon'
+          )}
+        />
         <Chip icon="people" label={headcountOf(session)} />
       </Row>
     </Card>

@@ -32,7 +32,13 @@ export function StartNow(): ReactElement {
 
   return (
     <>
-      <Button size="large" icon="play" label={t('attendance.console.startNow')} busy={create.isPending} onPress={start} />
+      <Button
+        size="large"
+        icon="play"
+        label={t('attendance.console.startNow')}
+        busy={create.isPending}
+        onPress={start}
+      />
       <ErrorNotice error={create.error} />
     </>
   );

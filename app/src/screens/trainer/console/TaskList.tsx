@@ -15,14 +15,25 @@ interface Props {
   onOpen: (sessionId: string) => void;
 }
 
-export function TaskList({ title, icon, sessions, onOpen }: Props): ReactElement | null {
+export function TaskList({
+  title,
+  icon,
+  sessions,
+  onOpen,
+}: Props): ReactElement | null {
   const { studio } = useStudio();
   if (!sessions?.length) return null;
   return (
     <Column gap="sm">
       <Heading title={title} />
       {sessions.map((session) => (
-        <LinkRow key={session.id} icon={icon} title={session.title} hint={formatDateTime(session.startsAt, studio.timeZone)} onPress={() => onOpen(session.id)} />
+        <LinkRow
+          key={session.id}
+          icon={icon}
+          title={session.title}
+          hint={formatDateTime(session.startsAt, studio.timeZone)}
+          onPress={() => onOpen(session.id)}
+        />
       ))}
     </Column>
   );

@@ -1,7 +1,12 @@
-import { getAttendance,markAttendance, type RollCallRow, saveRollCall } from '@gym/core/sessions/attendanceApi';
+import {
+  getAttendance,
+  markAttendance,
+  type RollCallRow,
+  saveRollCall,
+} from '@gym/core/sessions/attendanceApi';
 import { SESSION_LIMITS } from '@gym/core/sessions/limits';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { useRef,useState } from 'react';
+import { useRef, useState } from 'react';
 
 import { showToast } from '../../../components/ui/toast';
 import { refusalText } from '../../../i18n/refusalText';
@@ -26,16 +31,29 @@ export function useMarks(sessionId: string): Marks {
   const { mutateAsync: sendMark } = useCommand(markAttendance);
   const { mutateAsync: sendMarks } = useCommand(saveRollCall);
 
-  function mark({ membershipId, displayName }: RollCallRow, present: boolean): void {
-    const show = (tick?: boolean): void => setTicks((old) => ({ ...old, [membershipId]: tick }));
+  function mark(
+    { membershipId, displayName }: RollCallRow,
+    present: boolean
+  ): void {
+    const show = (tick?: boolean): void =>
+      setTicks((old) => ({ ...old, [membershipId]: tick }));
     show(present);
     sending.current = sending.current.then(async () => {
       try {
-        await sendMark({ params: { ...params, membershipId }, body: { present } });
+        await sendMark({
+          params: { ...params, membershipId },
+          body: { present },
+        });
       } catch (error) {
         show(undefined);
         const name = displayName ?? t('attendance.unnamed');
-        showToast(t('attendance.rollCall.notSaved', { name, reason: refusalText(error) }), { tone: 'bad' });
+        showToast(
+          t('attendance.rollCall.notSaved', {
+            name,
+            reason: refusalText(error),
+          }),
+          { tone: 'bad' }
+        );
       }
     });
   }
@@ -49,10 +67,17 @@ export function useMarks(sessionId: string): Marks {
         .filter((person) => person.mark === null && person.joinedAt !== null)
         .map(({ membershipId }) => ({ membershipId, present: true }));
       do {
-        await sendMarks({ params, body: { marks: marks.splice(0, SESSION_LIMITS.marksPerCall) } });
+        await sendMarks({
+          params,
+          body: { marks: marks.splice(0, SESSION_LIMITS.marksPerCall) },
+        });
       } while (marks.length > 0);
     },
   });
 
-  return { isTicked: (row) => ticks[row.membershipId] ?? row.ticked, mark, confirmation };
+  return {
+    isTicked: (row) => ticks[row.membershipId] ?? row.ticked,
+    mark,
+    confirmation,
+  };
 }

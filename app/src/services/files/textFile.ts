@@ -1,5 +1,0 @@
-export interface TextFile {
-  name: string;
-  text: string;
-  mimeType: string;
-}
