@@ -7,11 +7,15 @@ import { LinkRow } from '../../components/ui/LinkRow';
 import { Spinner } from '../../components/ui/Spinner';
 import { useT } from '../../i18n/useT';
 import { callRaw } from '../../services/api/call';
-import { offerFile } from '../../services/files/offerFile';
+import { saveFile } from '../../services/files/saveFile';
 
 async function downloadData(): Promise<void> {
   const response = await callRaw(exportMe, {});
-  await offerFile('my-data.json', 'application/json', await response.text());
+  await saveFile({
+    name: 'my-data.json',
+    mimeType: 'application/json',
+    text: await response.text(),
+  });
 }
 
 export function DownloadRow(): ReactElement {
