@@ -11,6 +11,7 @@ import { LinkRow } from '../../../components/ui/LinkRow';
 import { Notice } from '../../../components/ui/Notice';
 import { CueButton } from '../../../components/workout/CueButton';
 import { useT } from '../../../i18n/useT';
+import { useNav } from '../../../navigation/useNav';
 import { useCommand } from '../../../services/api/useCommand';
 import { useScreenOn } from '../../../services/cues/useScreenOn';
 import { useLinkUp } from '../../../services/live/studioLink';
@@ -28,6 +29,7 @@ interface Props {
 
 export function Panel({ session, plan }: Props): ReactElement {
   const t = useT();
+  const nav = useNav();
   const { studioId, membershipId, role } = useStudio();
   const up = useLinkUp();
   const state = useLiveClass(session.id);
@@ -79,6 +81,13 @@ export function Panel({ session, plan }: Props): ReactElement {
       )}
       {state.exercise && (
         <ClassClock exercise={state.exercise} timer={state.timer} compact />
+      )}
+      {inControl && (
+        <LinkRow
+          icon="checkbox"
+          title={t('live.rollCall')}
+          onPress={() => nav.go('RollCall', { sessionId: session.id })}
+        />
       )}
       {inControl && live && (
         <LinkRow
