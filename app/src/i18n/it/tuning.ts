@@ -1,5 +1,68 @@
 import type { tuning as english } from '../en/tuning';
 
 export const tuning: typeof english = {
+  title: 'Ricompense',
+  hint: 'XP, stelle e cuori, con previsione',
+  intro:
+    'Numeri interi da 0 a %{max}. La previsione si aggiorna mentre scrivi.',
+  standard: 'Predefinito: %{value}',
+  noLimit: 'nessun limite',
+  reset: 'Valori predefiniti',
+  changes: 'Modifiche',
+  noChanges: 'Nessuna impostazione modificata',
+  nameless: 'Sconosciuto',
+  losing: {
+    one: '%{count} membro perderà cuori',
+    other: '%{count} membri perderanno cuori',
+  },
+  labels: {
+    xpPerExercise: 'XP per esercizio',
+    xpPerStage: 'XP per tappa',
+    xpPerSession: 'XP per lezione',
+    starsPerStage: 'Stelle per tappa',
+    starsPerSession: 'Stelle per lezione',
+    heartsPerSession: 'Cuori per lezione',
+    streakBonusPerDay: 'Bonus serie al giorno',
+    streakBonusCap: 'Bonus serie massimo',
+    maxHearts: 'Cuori al massimo',
+    repeatXpDailyCap: 'XP al giorno per le tappe ripetute',
+  },
+  hints: {
+    xpPerExercise: 'Ripeterlo vale la metà.',
+    xpPerStage: 'In aggiunta agli esercizi.',
+    xpPerSession: 'Per la presenza a una lezione.',
+    starsPerStage: 'Solo la prima volta.',
+    starsPerSession: 'Per ottenere stelle a lezione.',
+    heartsPerSession: 'Fino al massimo.',
+    streakBonusPerDay: 'XP, per i giorni di fila.',
+    streakBonusCap: 'Il tetto di XP di una serie al giorno.',
+    maxHearts: 'Abbassarlo toglie i cuori in più.',
+    repeatXpDailyCap: 'Lascia vuoto per non limitare.',
+  },
+  forecast: 'Previsione di dodici settimane',
+  assumption:
+    'Un nuovo membro che non spende nulla, segue i percorsi in ordine e ripete una tappa se nessuna è aperta.',
+  frequency: 'Visite a settimana',
+  once: '1×/sett.',
+  threeTimes: '3×/sett.',
+  fiveTimes: '5×/sett.',
+  activity: 'Tipo di allenamento',
+  stages: 'Tappe',
+  mixed: 'Entrambe',
+  classes: 'Lezioni',
+  levels: 'Livello per settimana',
+  gates: 'Porte',
+  items: 'Negozio',
+  opens: 'Si apre nella settimana %{week}',
+  affordable: 'Acquistabile nella settimana %{week}',
+  notReached: 'Fuori portata in dodici settimane',
+  slowGates:
+    'Due mesi o più senza pagare: %{names}. Abbassa il livello o aumenta gli XP.',
+  unreachable:
+    'Fuori portata in dodici settimane, anche con cinque visite a settimana: %{names}.',
+  noStars: 'Chi segue solo lezioni non ottiene mai una stella.',
+  noPaths: 'Pubblica un percorso per vedere quanto rendono le tappe.',
+  incomplete:
+    'Inserisci un numero valido in ogni campo per vedere la previsione.',
   refusals: {},
 };
