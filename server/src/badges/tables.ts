@@ -42,3 +42,13 @@ export const earnedBadges = pgTable(
   },
   (table) => [primaryKey({ columns: [table.membershipId, table.badgeId] })]
 );
+
+/** Apart from `badges`, which every phone reads whole. */
+export const badgeImages = pgTable('badge_images', {
+  id: uuid().primaryKey(),
+  badgeId: uuid()
+    .notNull()
+    .unique()
+    .references(() => badges.id, { onDelete: 'cascade' }),
+  base64: text().notNull(),
+});

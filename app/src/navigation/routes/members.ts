@@ -1,12 +1,27 @@
 import type { AdminMenuRow, Screens } from '../types';
 
 export type MembersParams = {
+  BadgeAdmin: undefined;
+  BadgeEditor: { badgeId?: string };
   Members: undefined;
   Member: { membershipId: string };
   Adjustment: { membershipId: string };
 };
 
 export const screens: Screens<MembersParams> = {
+  BadgeAdmin: {
+    path: 'admin/badges',
+    access: 'admin',
+    load: async () =>
+      (await import('../../screens/badges/BadgesScreen')).BadgesScreen,
+  },
+  BadgeEditor: {
+    path: 'admin/badges/badge/:badgeId?',
+    access: 'admin',
+    load: async () =>
+      (await import('../../screens/badges/BadgeEditorScreen'))
+        .BadgeEditorScreen,
+  },
   Members: {
     path: 'admin/members',
     access: 'admin',
@@ -28,6 +43,12 @@ export const screens: Screens<MembersParams> = {
 };
 
 export const adminMenu: AdminMenuRow[] = [
+  {
+    screen: 'BadgeAdmin',
+    icon: 'ribbon',
+    title: 'members.badges.title',
+    hint: 'members.badges.hint',
+  },
   {
     screen: 'Members',
     icon: 'people',
