@@ -34,6 +34,9 @@ test('a new badge goes at once to those who qualify, and stays theirs', async ()
     (await api(who, getHome, { params })).standing.badgeIds;
   expect(await held(member)).toEqual([id]);
   expect(await held(admin)).toEqual([]);
+  expect((await api(member, getHome, { params })).badges).toMatchObject([
+    { id },
+  ]);
 });
 
 test('the starter set is added once', async () => {

@@ -3,6 +3,7 @@ import { entryStates } from '@gym/core/paths/status';
 import type { getHome, getStanding, OpenRun } from '@gym/core/rewards/api';
 import { toIso } from '@gym/core/time/days';
 
+import { withRetiredBadges } from '../badges/retired';
 import type { Db } from '../db/database';
 import { revisionFinder } from '../paths/revisions';
 import { type AccountView, readAccount } from './accountStore';
@@ -62,6 +63,11 @@ export async function readHome(
       status,
     })),
   }));
-  const { studio, rewardConfig, badges } = rules;
+  const { studio, rewardConfig } = rules;
+  const badges = await withRetiredBadges(
+    db,
+    rules.badges,
+    own.standing.badgeIds
+  );
   return { ...own, studio, rewardConfig, badges, paths };
 }
