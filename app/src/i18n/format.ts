@@ -81,8 +81,3 @@ export function formatWeekday(
     timeZone: 'UTC',
   });
 }
-
-export function formatMinSec(seconds: number): string {
-  const whole = Math.ceil(seconds);
-  return `${Math.floor(whole / 60)}:${String(whole % 60).padStart(2, '0')}`;
-}

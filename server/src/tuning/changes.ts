@@ -21,15 +21,13 @@ export async function recordChanges(
     .from(settingChanges)
     .where(eq(settingChanges.studioId, studioId));
   const firstId = (last?.id ?? 0) + 1;
-  await tx
-    .insert(settingChanges)
-    .values(
-      changes.map((change, index) => ({
-        ...change,
-        studioId,
-        id: firstId + index,
-      }))
-    );
+  await tx.insert(settingChanges).values(
+    changes.map((change, index) => ({
+      ...change,
+      studioId,
+      id: firstId + index,
+    }))
+  );
 }
 
 export async function readChanges(

@@ -7,15 +7,11 @@ import { LinkRow } from '../../components/ui/LinkRow';
 import { Spinner } from '../../components/ui/Spinner';
 import { useT } from '../../i18n/useT';
 import { callRaw } from '../../services/api/call';
-import { saveFile } from '../../services/files/saveFile';
+import { offerFile } from '../../services/files/offerFile';
 
 async function downloadData(): Promise<void> {
   const response = await callRaw(exportMe, {});
-  await saveFile({
-    name: 'my-data.json',
-    mimeType: 'application/json',
-    text: await response.text(),
-  });
+  await offerFile('my-data.json', 'application/json', await response.text());
 }
 
 export function DownloadRow(): ReactElement {
