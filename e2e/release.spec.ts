@@ -7,14 +7,26 @@ const WORKER = 'dist/web/sw.js';
 
 test.use({ serviceWorkers: 'allow' });
 
-test('the web app starts offline on any screen, and takes a new release', async ({ page, context, api }) => {
+test('the web app starts offline on any screen, and takes a new release', async ({
+  page,
+  context,
+  api,
+}) => {
   await signInAs(page, await api.newStudio());
-  await expect.poll(() => page.evaluate(() => !!navigator.serviceWorker.controller), { timeout: 30_000 }).toBe(true);
+  await expect
+    .poll(() => page.evaluate(() => !!navigator.serviceWorker.controller), {
+      timeout: 30_000,
+    })
+    .toBe(true);
 
   await context.setOffline(true);
   await page.goto('/app/admin');
-  await expect(page.getByRole('heading', { name: 'Studio admin' })).toBeVisible();
-  await expect(page.getByRole('status').getByText('You’re offline')).toBeVisible();
+  await expect(
+    page.getByRole('heading', { name: 'Studio admin' })
+  ).toBeVisible();
+  await expect(
+    page.getByRole('status').getByText('You’re offline')
+  ).toBeVisible();
   await context.setOffline(false);
   await expect(page.getByText('You’re offline')).toHaveCount(0);
 
@@ -23,10 +35,17 @@ test('the web app starts offline on any screen, and takes a new release', async 
   const built = readFileSync(WORKER);
   try {
     appendFileSync(WORKER, '\n// The next release');
-    await page.evaluate(async () => void (await (await navigator.serviceWorker.ready).update()));
-    await Promise.all([page.waitForEvent('load'), page.getByRole('button', { name: 'Reload' }).click()]);
+    await page.evaluate(
+      async () => void (await (await navigator.serviceWorker.ready).update())
+    );
+    await Promise.all([
+      page.waitForEvent('load'),
+      page.getByRole('button', { name: 'Reload' }).click(),
+    ]);
   } finally {
     writeFileSync(WORKER, built);
   }
-  await expect(page.getByRole('heading', { name: 'Studio admin' })).toBeVisible();
+  await expect(
+    page.getByRole('heading', { name: 'Studio admin' })
+  ).toBeVisible();
 });

@@ -14,7 +14,15 @@ const expo = createRequire(import.meta.url).resolve('expo/bin/cli');
 
 execFileSync(
   process.execPath,
-  [expo, 'export', '--platform', 'web', '--output-dir', WEB, ...process.argv.slice(2)],
+  [
+    expo,
+    'export',
+    '--platform',
+    'web',
+    '--output-dir',
+    WEB,
+    ...process.argv.slice(2),
+  ],
   {
     cwd: join(ROOT, 'app'),
     stdio: ['ignore', 'ignore', 'inherit'],

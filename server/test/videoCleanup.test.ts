@@ -38,15 +38,13 @@ test('a video goes a week after its last use', async () => {
   expect(await videos.stateOf(studio.admin, neverSaved)).toBe('ready');
 
   const id = randomUUID();
-  await server.db
-    .insert(movements)
-    .values({
-      id,
-      studioId: studio.id,
-      name: 'Squat',
-      nameKey: 'squat',
-      videoKey: shown,
-    });
+  await server.db.insert(movements).values({
+    id,
+    studioId: studio.id,
+    name: 'Squat',
+    nameKey: 'squat',
+    videoKey: shown,
+  });
   await wait(30 * DAY);
   expect(await videos.files()).toEqual([`${shown}.mp4`]);
 

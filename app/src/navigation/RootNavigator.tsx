@@ -51,7 +51,12 @@ export function RootNavigator(): ReactElement {
         }}
       >
         {step ? (
-          <Stack.Screen name={step} component={step === 'SignIn' ? SignInScreen : lazyScreen(ENTRY_STEPS[step])} />
+          <Stack.Screen
+            name={step}
+            component={
+              step === 'SignIn' ? SignInScreen : lazyScreen(ENTRY_STEPS[step])
+            }
+          />
         ) : (
           <Stack.Screen
             name="Tabs"

@@ -20,10 +20,9 @@ export function SignedInServices(): ReactElement {
 
   // On the web their code may fail to arrive; a reconnect asks for it again.
   useEffect(() => {
-    loadSharedCode().then(() => Promise.all(SERVICES.map((load) => load()))).then(
-      setServices,
-      console.error
-    );
+    loadSharedCode()
+      .then(() => Promise.all(SERVICES.map((load) => load())))
+      .then(setServices, console.error);
   }, [online]);
 
   return (

@@ -24,13 +24,15 @@ function loadOnFirstUse({ load }: ScreenEntry): ComponentType {
 
     useEffect(() => {
       if (Shown || error) return;
-      loadSharedCode().then(load).then(
-        (screen) => setShown(() => (Loaded = screen)),
-        (cause: unknown) => {
-          console.error(cause);
-          setError(new Unreachable('The screen did not load', { cause }));
-        }
-      );
+      loadSharedCode()
+        .then(load)
+        .then(
+          (screen) => setShown(() => (Loaded = screen)),
+          (cause: unknown) => {
+            console.error(cause);
+            setError(new Unreachable('The screen did not load', { cause }));
+          }
+        );
     }, [Shown, error]);
 
     if (Shown) {

@@ -8,9 +8,11 @@ import { ENTRY_STEPS } from './entrySteps';
 import { SCREENS } from './registry';
 import { isTab } from './tabs';
 
-const paths = Object.entries({ SignIn: { path: 'sign-in' }, ...ENTRY_STEPS, ...SCREENS }).map(
-  ([name, { path }]) => [name, path] as const
-);
+const paths = Object.entries({
+  SignIn: { path: 'sign-in' },
+  ...ENTRY_STEPS,
+  ...SCREENS,
+}).map(([name, { path }]) => [name, path] as const);
 
 export const linking: LinkingOptions<{
   Tabs: NavigatorScreenParams<ParamListBase>;

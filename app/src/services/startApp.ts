@@ -37,7 +37,11 @@ export async function startApp(): Promise<void> {
   onReadsRefreshed(refreshAccountQuietly);
 
   await Promise.all([
-    Promise.allSettled([prepareLaunch(), watchReducedMotion(), restoreServerClock()]),
+    Promise.allSettled([
+      prepareLaunch(),
+      watchReducedMotion(),
+      restoreServerClock(),
+    ]),
     untilItWorks(restoreAccount).then(() => untilItWorks(applyLanguage)),
   ]);
   followLanguage();

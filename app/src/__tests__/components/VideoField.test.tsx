@@ -45,11 +45,9 @@ const press = (name) =>
   act(async () => fireEvent.press(screen.getByRole('button', { name })));
 
 async function pick(fileSize = 1000) {
-  jest
-    .mocked(launchImageLibraryAsync)
-    .mockResolvedValue({
-      assets: [{ uri: 'file:///clip.mov', fileSize }],
-    } as never);
+  jest.mocked(launchImageLibraryAsync).mockResolvedValue({
+    assets: [{ uri: 'file:///clip.mov', fileSize }],
+  } as never);
   await renderScreen(<Form />, { role: 'admin' });
   await press('Add a video');
 }

@@ -11,7 +11,14 @@ import { NO_ACCOUNT } from '../../store/account';
 import { MEMBERSHIP, STUDIO, USER } from '../support/account';
 
 function setDevice(...tags: string[]) {
-  jest.mocked(getLocales).mockReturnValue(tags.map((tag) => ({ languageTag: tag, languageCode: tag.slice(0, 2) })) as never);
+  jest
+    .mocked(getLocales)
+    .mockReturnValue(
+      tags.map((tag) => ({
+        languageTag: tag,
+        languageCode: tag.slice(0, 2),
+      })) as never
+    );
 }
 
 function placeholders(texts: object, prefix = ''): string[] {
@@ -24,7 +31,9 @@ function placeholders(texts: object, prefix = ''): string[] {
 }
 
 test('every code that the server refuses with has a text', () => {
-  expect(Object.keys(REFUSAL_STATUS).filter((code) => !findText('refusals', code))).toEqual([]);
+  expect(
+    Object.keys(REFUSAL_STATUS).filter((code) => !findText('refusals', code))
+  ).toEqual([]);
 });
 
 test('every translation has the placeholders of its English text', () => {
@@ -34,7 +43,9 @@ test('every translation has the placeholders of its English text', () => {
 });
 
 test("the language is the person's, else the device's, else the studio's, else English", () => {
-  const memberships = [{ ...MEMBERSHIP, studio: { ...STUDIO, defaultLocale: 'it' as const } }];
+  const memberships = [
+    { ...MEMBERSHIP, studio: { ...STUDIO, defaultLocale: 'it' as const } },
+  ];
   const account = { user: USER, memberships, studioId: STUDIO.id };
   setDevice('pl-PL', 'fr-CH', 'de-DE');
   expect(localeFor({ ...account, user: { ...USER, locale: 'de' } })).toBe('de');
@@ -47,9 +58,16 @@ test("the language is the person's, else the device's, else the studio's, else E
 test('plurals and numbers follow the language, and names stay as typed', async () => {
   setDevice('fr-CH');
   await applyLanguage();
-  expect([0, 2].map((count) => t('common.stars', { count }))).toEqual(['0 étoile', '2 étoiles']);
+  expect([0, 2].map((count) => t('common.stars', { count }))).toEqual([
+    '0 étoile',
+    '2 étoiles',
+  ]);
   setDevice('de-DE');
   await applyLanguage();
-  expect([0, 1, 1200].map((count) => t('common.stars', { count }))).toEqual(['0 Sterne', '1 Stern', '1.200 Sterne']);
+  expect([0, 1, 1200].map((count) => t('common.stars', { count }))).toEqual([
+    '0 Sterne',
+    '1 Stern',
+    '1.200 Sterne',
+  ]);
   expect(t('common.level', { level: '$& %{level}' })).toBe('Level $& %{level}');
 });

@@ -7,7 +7,13 @@ import { Unreachable } from '../../services/api/errors';
 import { personStorage } from '../../services/storage/storage';
 import { readToken, saveToken } from '../../services/token/token';
 import { NO_ACCOUNT, useAccount } from '../../store/account';
-import { dropRefusedToken, restoreAccount, signIn, signOut, signOutAndWipe } from '../../store/accountActions';
+import {
+  dropRefusedToken,
+  restoreAccount,
+  signIn,
+  signOut,
+  signOutAndWipe,
+} from '../../store/accountActions';
 import { TOKEN, USER } from '../support/account';
 import { answer } from '../support/fakeServer';
 import { standInForSignIn } from '../support/signInStandIn';
@@ -25,7 +31,9 @@ beforeEach(async () => {
 
 test('a token that cannot be read once signs nobody out', async () => {
   useAccount.setState(NO_ACCOUNT);
-  jest.mocked(SecureStore.getItemAsync).mockRejectedValueOnce(new Error('User interaction is not allowed'));
+  jest
+    .mocked(SecureStore.getItemAsync)
+    .mockRejectedValueOnce(new Error('User interaction is not allowed'));
   await restoreAccount();
 
   await expect(call(getMe, {})).rejects.toBeInstanceOf(Unreachable);
@@ -59,7 +67,9 @@ test('a late 401 for an earlier token leaves the new sign-in alone', async () =>
 test("one person's call is never sent with another's token", async () => {
   const received = jest.fn();
   answer(revokeToken, received);
-  await expect(call(revokeToken, {}, { userId: 'another' })).rejects.toBeInstanceOf(Unreachable);
+  await expect(
+    call(revokeToken, {}, { userId: 'another' })
+  ).rejects.toBeInstanceOf(Unreachable);
   expect(received).not.toHaveBeenCalled();
 });
 
@@ -72,6 +82,8 @@ test('signing out works offline and keeps the queue, which a wipe removes', asyn
 });
 
 test('overlapping updates of one key all count', async () => {
-  await Promise.all([1, 2, 3].map(() => mine.update<number>('count', (count = 0) => count + 1)));
+  await Promise.all(
+    [1, 2, 3].map(() => mine.update<number>('count', (count = 0) => count + 1))
+  );
   expect(await mine.get('count')).toBe(3);
 });

@@ -6,7 +6,9 @@ import { keepOfflineCopy } from './offlineCopy.web';
 
 /** Text is painted at once, and takes on the font when it has arrived. */
 export async function prepareLaunch(): Promise<void> {
-  useLanguage.subscribe(({ locale }) => (document.documentElement.lang = locale));
+  useLanguage.subscribe(
+    ({ locale }) => (document.documentElement.lang = locale)
+  );
   for (const [name, uri] of Object.entries(FONT_FILES)) {
     loadAsync(name, { uri, display: FontDisplay.SWAP }).catch(console.warn);
   }

@@ -5,7 +5,9 @@ let loading: Promise<void> | undefined;
  * first screen. It must have run before any of them is imported.
  */
 export function loadSharedCode(): Promise<void> {
-  const src = document.querySelector<HTMLMetaElement>('meta[name=shared-code]')?.content;
+  const src = document.querySelector<HTMLMetaElement>(
+    'meta[name=shared-code]'
+  )?.content;
   loading ??= new Promise((resolve, reject) => {
     if (!src) return resolve();
     const script = Object.assign(document.createElement('script'), { src });

@@ -24,7 +24,10 @@ export function useVerifyCode(): UseMutationResult<void, Error, Attempt> {
   const accepted = useRef<Attempt & { reply: SignedIn }>(undefined);
   return useMutation({
     async mutationFn(body: Attempt) {
-      if (accepted.current?.email !== body.email || accepted.current.code !== body.code) {
+      if (
+        accepted.current?.email !== body.email ||
+        accepted.current.code !== body.code
+      ) {
         accepted.current = { ...body, reply: await call(verifyCode, { body }) };
       }
       await signIn(accepted.current.reply);
