@@ -11,14 +11,12 @@ import { NO_ACCOUNT } from '../../store/account';
 import { MEMBERSHIP, STUDIO, USER } from '../support/account';
 
 function setDevice(...tags: string[]) {
-  jest
-    .mocked(getLocales)
-    .mockReturnValue(
-      tags.map((tag) => ({
-        languageTag: tag,
-        languageCode: tag.slice(0, 2),
-      })) as never
-    );
+  jest.mocked(getLocales).mockReturnValue(
+    tags.map((tag) => ({
+      languageTag: tag,
+      languageCode: tag.slice(0, 2),
+    })) as never
+  );
 }
 
 function placeholders(texts: object, prefix = ''): string[] {
